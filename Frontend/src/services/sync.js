@@ -1,0 +1,70 @@
+import { EVENTS, HINT_TOPICS } from '@alcove/common/names.js';
+import { coalesce } from './coalesce.js';
+import { isPassing } from './errors.js';
+
+/** Runs each area's refresh when the server hints at its topic, and after every reconnection. */
+export function createSync(account) {
+  const refreshers = new Map(HINT_TOPICS.map((topic) => [topic, []]));
+  const writesLanded = new Map();
+
+  const landed = (topics) => topics.reduce((sum, topic) => sum + (writesLanded.get(topic) ?? 0), 0);
+
+  /** A hint comes only once, so a refresh that fails is tried again until it gets through. */
+  function persistent(refresh) {
+    let failures = 0;
+    let retry = null;
+    const attempt = coalesce(async () => {
+      retry?.abort();
+      try {
+        await refresh();
+        failures = 0;
+      } catch (error) {
+        if (isPassing(error)) {
+          retry = new AbortController();
+          account.background(account.connection.retryPause(failures++, retry.signal).then(attempt));
+        }
+        throw error;
+      }
+    });
+    return attempt;
+  }
+
+  const run = (topic) => Promise.all((refreshers.get(topic) ?? []).map((refresh) => refresh()));
+  const runEach = (topics) => topics.forEach((topic) => account.background(run(topic)));
+  const runAll = () => runEach(HINT_TOPICS);
+
+  return {
+    run,
+    runAll,
+    on: (topic, refresh) => refreshers.get(topic).push(persistent(refresh)),
+
+    start() {
+      const { connection } = account;
+      connection.on(EVENTS.syncHint, ({ topics }) => runEach(topics));
+      connection.on('connect', runAll);
+      // Some networks let HTTP through but not sockets.
+      const stopWaiting = connection.on('connect_error', () => {
+        stopWaiting();
+        runAll();
+      });
+    },
+
+    /** Tells the fetches under way that one of our own writes has changed these topics. */
+    outdate(topics) {
+      for (const topic of topics) writesLanded.set(topic, landed([topic]) + 1);
+    },
+
+    /** Fetches and stores. A reply that may predate one of our own writes is fetched again. */
+    async fetch(path, params, topics, store) {
+      for (;;) {
+        const before = landed(topics);
+        const body = await account.api.get(path, { params });
+        const stored = await account.db.write(
+          topics,
+          async (tx) => landed(topics) === before && { result: await store(tx, body) },
+        );
+        if (stored) return stored.result;
+      }
+    },
+  };
+}
