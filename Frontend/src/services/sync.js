@@ -6,6 +6,7 @@ import { isPassing } from './errors.js';
 export function createSync(account) {
   const refreshers = new Map(HINT_TOPICS.map((topic) => [topic, []]));
   const writesLanded = new Map();
+  let begun = false;
 
   const landed = (topics) => topics.reduce((sum, topic) => sum + (writesLanded.get(topic) ?? 0), 0);
 
@@ -31,9 +32,17 @@ export function createSync(account) {
 
   const run = (topic) => Promise.all((refreshers.get(topic) ?? []).map((refresh) => refresh()));
   const runEach = (topics) => topics.forEach((topic) => account.background(run(topic)));
-  const runAll = () => runEach(HINT_TOPICS);
+
+  function runAll() {
+    begun = true;
+    runEach(HINT_TOPICS);
+  }
 
   return {
+    /** False until the first refresh after a start. Anything fetched sooner would be fetched twice. */
+    get begun() {
+      return begun;
+    },
     run,
     runAll,
     on: (topic, refresh) => refreshers.get(topic).push(persistent(refresh)),

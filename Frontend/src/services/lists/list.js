@@ -1,0 +1,104 @@
+import { LIMITS } from '@alcove/common/limits.js';
+import { coalesce } from '../coalesce.js';
+import { BOTTOM, TOP, fetchedDownTo } from './ranges.js';
+import { readRows, removeAbsent } from './sources.js';
+
+const PAGE = LIMITS.pageDefault;
+/** How many rows on each side of the reader are kept fresh. */
+const MARGIN = 12;
+
+/**
+ * One list of posts. It is always read from the phone. A late share can land at any depth, so
+ * nothing fetched stays fresh past a hint: each stretch is fetched again when the reader nears it.
+ */
+export function createList(account, source) {
+  let size = PAGE;
+  let fetched = [];
+  let readerAt = null;
+  let due = true;
+  let answered = false;
+  let shown = [];
+
+  async function readWindow() {
+    const pendingSaves = await account.posts.pendingSaves();
+    const rows = await readRows(account, source, size + 1, pendingSaves);
+    shown = rows.map(({ id, list_place: place }) => ({ id, place }));
+    return { rows, pendingSaves };
+  }
+
+  /** The first place near the top or near the reader that is stale, if any. */
+  function stalePlace() {
+    if (fetchedDownTo(fetched, TOP) === TOP) return TOP;
+    const index = shown.findIndex(({ id }) => id === readerAt);
+    const from = shown[index - MARGIN]?.place ?? TOP;
+    const edge = shown.length > size ? shown.at(-1).place : BOTTOM;
+    const reached = fetchedDownTo(fetched, from);
+    return reached > (shown[index + MARGIN]?.place ?? edge) ? reached : null;
+  }
+
+  async function fetchBelow(top) {
+    // A hint that comes meanwhile replaces `fetched`, and so discounts this page too.
+    const ranges = fetched;
+    const params = { ...source.params, cursor: top === TOP ? undefined : top };
+    let range;
+    await account.posts.fetchPage(source.path, params, (tx, page) => {
+      range = { top, bottom: page.next ?? BOTTOM };
+      answered = true;
+      return removeAbsent(tx, source, range, page.posts);
+    });
+    ranges.push(range);
+  }
+
+  const freshen = coalesce(async () => {
+    due = false;
+    try {
+      for (let top = stalePlace(); top !== null; top = stalePlace()) {
+        await fetchBelow(top);
+        await readWindow();
+      }
+    } finally {
+      if (!answered) {
+        answered = true;
+        account.changes.emit('posts');
+      }
+    }
+  });
+
+  const freshenQuietly = () =>
+    account.sync.begun && account.connection.online && account.background(freshen());
+
+  return {
+    freshen,
+
+    markStale() {
+      fetched = [];
+      due = true;
+    },
+
+    async read() {
+      const { rows, pendingSaves } = await readWindow();
+      const posts = await account.posts.present(rows.slice(0, size), pendingSaves);
+      const { online } = account.connection;
+      if (due) freshenQuietly();
+      const lastPlace = rows.at(-1)?.list_place ?? TOP;
+      return {
+        posts,
+        hasMore: rows.length > size || (online && fetchedDownTo(fetched, lastPlace) !== BOTTOM),
+        settled: answered || !online,
+      };
+    },
+
+    async reach(postId) {
+      readerAt = postId;
+      await freshenQuietly();
+    },
+
+    async loadMore() {
+      readerAt = shown.slice(0, size).at(-1)?.id ?? null;
+      if (shown.length >= size) size += PAGE;
+      account.changes.emit('posts');
+      await readWindow();
+      await freshenQuietly();
+    },
+  };
+}

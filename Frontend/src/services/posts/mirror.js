@@ -1,0 +1,137 @@
+import pLimit from 'p-limit';
+import { cursorAt } from '@alcove/common/cursor.js';
+import { LIMITS } from '@alcove/common/limits.js';
+import { ignoreMissing } from '../errors.js';
+import { openManifest } from '../media/manifest.js';
+import { IN_LIST, detachFromServer, updatePost } from './rows.js';
+
+/** In these states the server has the last word. In the others, one of our own writes is on its way. */
+const SETTLED = "state IN ('shared', 'received')";
+
+/** Keeps the phone's copies of server posts: stores what arrives, and drops what is taken back. */
+export function createMirror(account) {
+  const { db, api } = account;
+  // A page that was read before a revocation must be stored before the check that follows it.
+  const inTurn = pLimit(1);
+
+  async function openItems(post, key) {
+    const items = await openManifest(
+      account.devices.crypto,
+      { postId: post.id, key },
+      post.manifest,
+    );
+    return items && JSON.stringify(items);
+  }
+
+  /** Until a list gives a post's real place in it, the capture time stands in. */
+  function changingColumns(post, row) {
+    const placeBy = (time, known) =>
+      time ? cursorAt(time, post.id) : (known ?? cursorAt(post.createdAt, post.id));
+    const direct = post.owner.id !== account.id && !post.via;
+    return {
+      via_id: post.via?.id ?? null,
+      saved_place: post.saved ? placeBy(post.savedAt, row?.saved_place) : null,
+      shared_place: direct ? placeBy(post.sharedAt, row?.shared_place) : null,
+      last_screenshot_at: post.lastScreenshotAt ?? null,
+    };
+  }
+
+  /** An imported post turns out to be shared still. */
+  async function rejoinImported(tx, post, key) {
+    const { changes } = await tx.run(
+      `UPDATE posts SET server_id = former_server_id, key = ?, state = 'shared'
+       WHERE id = (SELECT id FROM posts WHERE former_server_id = ? AND +state = 'private')`,
+      [key, post.id],
+    );
+    return changes > 0;
+  }
+
+  async function insert(tx, post, key) {
+    const mine = post.owner.id === account.id;
+    if (mine && (await rejoinImported(tx, post, key))) return;
+    const columns = {
+      server_id: post.id,
+      owner_id: post.owner.id,
+      created_at: post.createdAt,
+      state: mine ? 'shared' : 'received',
+      original: 0,
+      key,
+      items: await openItems(post, key),
+      ...changingColumns(post),
+    };
+    const names = Object.keys(columns);
+    // An imported post may already hold this id, and must not be displaced.
+    await tx.run(
+      `INSERT INTO posts (id, ${names})
+       VALUES (iif(EXISTS (SELECT 1 FROM posts WHERE id = ?), ?, ?), ${names.map(() => '?')})`,
+      [post.id, account.devices.crypto.uuid(), post.id, ...Object.values(columns)],
+    );
+  }
+
+  async function refresh(tx, post, key, row) {
+    const items = row.items ?? (await openItems(post, key));
+    const columns = Object.entries({ ...changingColumns(post, row), items });
+    const changed = columns.filter(([name, value]) => row[name] !== value);
+    if (changed.length) await updatePost(tx, row.id, Object.fromEntries(changed));
+  }
+
+  async function store(tx, { posts, keys }) {
+    const people = posts.flatMap((post) => (post.via ? [post.owner, post.via] : [post.owner]));
+    await account.users.remember(tx, people);
+    const rows = await tx.all(`SELECT * FROM posts WHERE server_id ${IN_LIST}`, [
+      JSON.stringify(posts.map((post) => post.id)),
+    ]);
+    const known = new Map(rows.map((row) => [row.server_id, row]));
+    for (const post of posts) {
+      const row = known.get(post.id);
+      await (row ? refresh(tx, post, keys[post.id], row) : insert(tx, post, keys[post.id]));
+    }
+  }
+
+  async function drop(serverIds) {
+    const list = [JSON.stringify(serverIds)];
+    const gone = `FROM posts WHERE server_id ${IN_LIST} AND ${SETTLED}`;
+    await db.write(['posts'], async (tx) => {
+      for (const row of await tx.all(`SELECT * ${gone} AND original`, list)) {
+        await detachFromServer(tx, row);
+      }
+      await tx.run(`DELETE ${gone} AND NOT original`, list);
+    });
+    account.changes.emit('posts.revoked', serverIds);
+    await account.media.sweep();
+  }
+
+  return {
+    /** Fetches and stores a page. `after(tx, page)` runs in the same transaction. */
+    fetchPage: (path, params, after) =>
+      inTurn(() =>
+        account.sync.fetch(path, params, ['posts'], async (tx, page) => {
+          await store(tx, page);
+          return after(tx, page);
+        }),
+      ),
+
+    fetchOne: (serverId) =>
+      inTurn(async () => {
+        const { key } = await api.get(`/posts/${serverId}/keys`);
+        await account.sync.fetch(`/posts/${serverId}`, undefined, ['posts'], (tx, post) =>
+          store(tx, { posts: [post], keys: { [post.id]: key } }),
+        );
+      }).catch(ignoreMissing),
+
+    /** Asks about every post held, however deep, and removes those whose access has ended. */
+    dropRevoked: () =>
+      inTurn(async () => {
+        const { held } = await db.get(
+          `SELECT json_group_array(server_id) AS held FROM posts WHERE ${SETTLED}`,
+        );
+        const unchecked = JSON.parse(held);
+        while (unchecked.length) {
+          const ids = unchecked.splice(0, LIMITS.visibleIds);
+          const visible = new Set((await api.post('/posts/visible', { ids })).ids);
+          const revoked = ids.filter((id) => !visible.has(id));
+          if (revoked.length) await drop(revoked);
+        }
+      }),
+  };
+}

@@ -1,0 +1,54 @@
+import { AppError } from '../errors.js';
+
+export const IN_LIST = 'IN (SELECT value FROM json_each(?))';
+
+/** Finds a post by the phone's id or the server's. They differ only for one's own posts. */
+export const findPost = (tx, id) =>
+  tx.get('SELECT * FROM posts WHERE id = ? OR server_id = ?', [id, id]);
+
+export async function requireOwnPost(tx, id) {
+  const row = await findPost(tx, id);
+  if (!row || row.state === 'received') throw new AppError('gone', 'This post is no longer here.');
+  return row;
+}
+
+export function updatePost(tx, id, columns) {
+  const assignments = Object.keys(columns).map((name) => `${name} = ?`);
+  return tx.run(`UPDATE posts SET ${assignments} WHERE id = ?`, [...Object.values(columns), id]);
+}
+
+export const itemsOf = (row) => JSON.parse(row.items) ?? [];
+
+export const fileNamesOf = (items) =>
+  items.flatMap((item) => [item.file, item.previewFile]).filter(Boolean);
+
+export const toRecord = (row) => ({
+  id: row.id,
+  serverId: row.server_id,
+  key: row.key,
+  createdAt: row.created_at,
+  items: itemsOf(row),
+  cursor: row.place,
+});
+
+/** Cuts an original's ties to the server's copy, once that copy is known to be gone. */
+export async function detachFromServer(tx, row) {
+  const items = itemsOf(row).map((item) => ({
+    ...item,
+    mediaKey: undefined,
+    previewKey: undefined,
+  }));
+  await updatePost(tx, row.id, {
+    state: 'private',
+    items: JSON.stringify(items),
+    server_id: null,
+    key: null,
+    error: null,
+    lane_turn: null,
+    saved_place: null,
+    last_screenshot_at: null,
+  });
+  for (const table of ['shares', 'pending_shares', 'screenshots']) {
+    await tx.run(`DELETE FROM ${table} WHERE post_id = ?`, [row.id]);
+  }
+}

@@ -1,0 +1,94 @@
+import { ignoreMissing, isPassing } from '../errors.js';
+import { findPost } from '../posts/rows.js';
+
+const byName = (a, b) => (a.user.displayName ?? '').localeCompare(b.user.displayName ?? '');
+
+/** Who can see one's own post: what the server confirmed, under what is still queued. */
+export function createAudience(account, narrowing) {
+  const { db } = account;
+  const fresh = new Set();
+
+  function fetchShares({ id, server_id: serverId }) {
+    const path = `/posts/${serverId}/shares`;
+    return account.sync.fetch(path, undefined, ['posts'], async (tx, { shares }) => {
+      if ((await findPost(tx, id))?.server_id !== serverId) return;
+      await account.users.remember(
+        tx,
+        shares.map((share) => share.user),
+      );
+      await tx.run('DELETE FROM shares WHERE post_id = ?', [id]);
+      await tx.run('INSERT INTO shares SELECT ?, value ->> 0, value ->> 1 FROM json_each(?)', [
+        id,
+        JSON.stringify(shares.map((share) => [share.user.id, share.extendToFriends])),
+      ]);
+    });
+  }
+
+  async function refresh(row) {
+    fresh.add(row.server_id);
+    await Promise.all([fetchShares(row), account.screenshots.fetch(row)]).catch(ignoreMissing);
+  }
+
+  async function recipientsOf(tx, row) {
+    const queued = await narrowing.queuedFor(row.id, tx);
+    const recipients = new Map();
+    for (const share of await tx.all('SELECT * FROM shares WHERE post_id = ?', [row.id])) {
+      const closing = Boolean(share.extended) && queued.isClosing(share.user_id);
+      const removing = queued.isRemoving(share.user_id);
+      recipients.set(share.user_id, {
+        extendToFriends: Boolean(share.extended) && !closing,
+        pending: closing || removing,
+        removing,
+      });
+    }
+    for (const share of await tx.all('SELECT * FROM pending_shares WHERE post_id = ?', [row.id])) {
+      const extendToFriends = Boolean(share.extended);
+      recipients.set(share.user_id, { extendToFriends, pending: true, removing: false });
+    }
+    return recipients;
+  }
+
+  return {
+    markStale: () => fresh.clear(),
+
+    /** Reads from the phone at once, and asks the server behind it if a hint has come since. */
+    audience: (postId) =>
+      db.write([], async (tx) => {
+        const row = await findPost(tx, postId);
+        if (!row || row.state === 'received') return { recipients: [], otherScreenshots: [] };
+        if (row.state === 'shared' && !fresh.has(row.server_id)) account.background(refresh(row));
+        const recipients = await recipientsOf(tx, row);
+        const taken = await account.screenshots.takenOf(tx, row);
+        const users = await account.users.byIds([...recipients.keys(), ...taken.keys()], tx);
+        return {
+          recipients: [...recipients]
+            .map(([id, share]) => ({
+              ...share,
+              user: users.get(id),
+              screenshotAt: taken.get(id) ?? null,
+            }))
+            .filter(({ user }) => user)
+            .sort(byName),
+          otherScreenshots: [...taken]
+            .filter(([id]) => !recipients.has(id))
+            .map(([id, at]) => ({ user: users.get(id), at })),
+        };
+      }),
+
+    /** With no connection, a shared post whose audience this phone lacks counts as linked. */
+    async linkedPostCount() {
+      const { pending, likely } = await db.get(
+        `SELECT (SELECT count(DISTINCT post_id) FROM pending_shares WHERE extended) AS pending,
+           (SELECT count(*) FROM posts WHERE state = 'shared'
+              AND coalesce((SELECT max(extended) FROM shares WHERE post_id = posts.id), 1)) AS likely`,
+      );
+      if (!account.connection.online) return pending + likely;
+      try {
+        return pending + (await account.api.get('/links')).posts;
+      } catch (error) {
+        if (isPassing(error)) return pending + likely;
+        throw error;
+      }
+    },
+  };
+}
