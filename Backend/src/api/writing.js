@@ -1,0 +1,33 @@
+import { badInput } from '../core/errors.js';
+
+/**
+ * Makes a route handler that runs `work(tx, request)` in one transaction and honours
+ * Idempotency-Key. When `work` returns nothing, the answer is 204.
+ *
+ * A repeat gets the first reply again. A reply that holds posts or other people must not sit in
+ * storage for a month, so its route stores only `keep(reply)` and answers a repeat with
+ * `replay(tx, request, kept)`.
+ */
+export function writing(
+  work,
+  { keep = (reply) => reply, replay = (_tx, _request, kept) => kept } = {},
+) {
+  return async function handleWrite(request, reply) {
+    const { db, services } = request.server.context;
+    const { memberId, method, url, headers } = request;
+    const key = headers['idempotency-key'];
+    if (key !== undefined && !/^[ -~]{1,200}$/.test(key)) {
+      throw badInput('An Idempotency-Key has 1 to 200 plain characters.');
+    }
+
+    const result = await db.transaction((tx) => {
+      if (!key) return work(tx, request);
+      return services.idempotency.once(
+        tx,
+        { memberId, key, call: `${method} ${url}` },
+        { work: () => work(tx, request), keep, replay: (kept) => replay(tx, request, kept) },
+      );
+    });
+    return result ?? reply.code(204).send();
+  };
+}

@@ -1,0 +1,26 @@
+/** Returns whether the key is new. Waits for a call that is still running under the same key. */
+export async function claim(tx, accountId, key, callHash) {
+  const added = await tx.run(
+    `INSERT INTO idempotency_keys (account_id, key, call_hash) VALUES ($1, $2, $3)
+     ON CONFLICT DO NOTHING`,
+    [accountId, key, callHash],
+  );
+  return added === 1;
+}
+
+export const find = (tx, accountId, key) =>
+  tx.row(
+    `SELECT call_hash AS "callHash", reply_wrapped AS "replyWrapped"
+     FROM idempotency_keys WHERE account_id = $1 AND key = $2`,
+    [accountId, key],
+  );
+
+export const keepReply = (tx, accountId, key, replyWrapped) =>
+  tx.run('UPDATE idempotency_keys SET reply_wrapped = $3 WHERE account_id = $1 AND key = $2', [
+    accountId,
+    key,
+    replyWrapped,
+  ]);
+
+export const removeExpired = (db) =>
+  db.run(`DELETE FROM idempotency_keys WHERE created_at < now() - interval '30 days'`);

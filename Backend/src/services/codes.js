@@ -1,0 +1,79 @@
+import { randomInt } from 'node:crypto';
+import { badInput, tooFast, unavailable } from '../core/errors.js';
+import { scaledLimit } from '../core/settings.js';
+import * as codes from '../repositories/codes.js';
+
+const MINUTES = 10;
+const TRIES_PER_CODE = 5;
+const FAILURES_PER_DAY = 20;
+const SENDS_PER_HOUR = 10;
+
+const wrongCode = () => badInput('That code is not right. Check it and try again.', 'wrong_code');
+const deadCode = () => badInput('That code no longer works. Ask for a new one.', 'wrong_code');
+
+/** Proves that someone can read what is sent to an address: `{email}` or `{phone}`. */
+export default function createCodes({ db, settings, vault, mailer, sms }) {
+  const hashAddress = ({ email, phone }) => vault.hash('address', email ?? phone);
+  const hashCode = (addressHash, code) => vault.hash(`code ${addressHash}`, code);
+
+  function deliver({ email, phone }, code) {
+    const text = `${code} is your Alcove code. It works once, for ${MINUTES} minutes.`;
+    if (phone) return sms.send({ to: phone, text });
+    return mailer.send({
+      to: email,
+      subject: 'Your Alcove code',
+      text: `${text}\n\nIf you did not ask for it, you can ignore this message.\n`,
+    });
+  }
+
+  /** Returns the refusal rather than throwing it, so that the failed try is committed. */
+  async function tryCode(tx, addressHash, code) {
+    const held = await codes.lock(tx, addressHash);
+    if (held?.failures >= FAILURES_PER_DAY) {
+      return tooFast('Too many wrong codes were tried. Try again tomorrow.', 'too_many_tries');
+    }
+    if (!held?.codeHash || held.tries >= TRIES_PER_CODE) return deadCode();
+    if (held.codeHash !== hashCode(addressHash, code)) {
+      await codes.countFailure(tx, addressHash);
+      return held.tries + 1 < TRIES_PER_CODE ? wrongCode() : deadCode();
+    }
+    await codes.spend(tx, addressHash);
+    return null;
+  }
+
+  return {
+    async send(address) {
+      if (address.phone && !sms) {
+        throw badInput(
+          'This server cannot send text messages. Use your email.',
+          'no_phone_sign_in',
+        );
+      }
+      const addressHash = hashAddress(address);
+      const code = String(randomInt(1_000_000)).padStart(6, '0');
+      const terms = { minutes: MINUTES, sendsPerHour: scaledLimit(settings, SENDS_PER_HOUR) };
+      if (!(await codes.replace(db, addressHash, hashCode(addressHash, code), terms))) {
+        throw tooFast(
+          'Too many codes were sent. Use the last one, or try again in an hour.',
+          'too_many_codes',
+        );
+      }
+      try {
+        await deliver(address, code);
+      } catch (error) {
+        await codes.uncountSend(db, addressHash);
+        throw error.command === 'RCPT TO' && error.responseCode >= 500
+          ? badInput('Mail cannot be sent to that address. Check it and try again.')
+          : unavailable(error, 'The code could not be sent. Try again shortly.');
+      }
+    },
+
+    /** Spends the code, and returns the address in the forms that an account stores. */
+    async redeem(address, code) {
+      const hash = hashAddress(address);
+      const refusal = await db.transaction((tx) => tryCode(tx, hash, code));
+      if (refusal) throw refusal;
+      return { hash, wrapped: vault.wrap(`address ${hash}`, address.email ?? address.phone) };
+    },
+  };
+}

@@ -1,0 +1,12 @@
+import * as codes from '../repositories/codes.js';
+import * as friendships from '../repositories/friendships.js';
+import * as idempotency from '../repositories/idempotency.js';
+
+export default {
+  everyMs: 60 * 60 * 1000,
+
+  async run({ db, services }) {
+    await services.auth.endIdleTokens();
+    for (const records of [codes, friendships, idempotency]) await records.removeExpired(db);
+  },
+};

@@ -1,0 +1,5 @@
+export * from './client.js';
+export * from './database.js';
+export * from './mailbox.js';
+export * from './members.js';
+export * from './server.js';
