@@ -11,4 +11,5 @@ CREATE TABLE notifications (
   PRIMARY KEY (user_id, at, id)
 );
 CREATE INDEX ON notifications (actor_id, user_id);
-CREATE INDEX ON notifications (post_id) WHERE post_id IS NOT NULL;
+CREATE INDEX ON notifications (post_id, user_id) WHERE post_id IS NOT NULL;
+CREATE INDEX ON notifications USING brin (at);

@@ -2,7 +2,8 @@ import { badInput } from '../core/errors.js';
 
 /**
  * Makes a route handler that runs `work(tx, request)` in one transaction and honours
- * Idempotency-Key. When `work` returns nothing, the answer is 204.
+ * Idempotency-Key. When `work` returns nothing, the answer is 204. A refusal that it throws rolls
+ * everything back; one that it returns is sent after the commit.
  *
  * A repeat gets the first reply again. A reply that holds posts or other people must not sit in
  * storage for a month, so its route stores only `keep(reply)` and answers a repeat with
@@ -28,6 +29,7 @@ export function writing(
         { work: () => work(tx, request), keep, replay: (kept) => replay(tx, request, kept) },
       );
     });
+    if (result instanceof Error) throw result;
     return result ?? reply.code(204).send();
   };
 }

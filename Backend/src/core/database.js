@@ -25,6 +25,8 @@ export function createPool(databaseUrl, size, log) {
     application_name: 'alcove',
     max: size,
     types,
+    // Statements started together run in order, each seeing the last, in one round trip.
+    pipeline: true,
     keepAlive: true,
     connectionTimeoutMillis: 5000,
     query_timeout: 60_000,
@@ -67,14 +69,22 @@ function statementsOn(connection) {
 async function transact(pool, work) {
   const client = await pool.connect().catch(rethrow);
   const effects = [];
-  const tx = { ...statementsOn(client), afterCommit: (effect) => void effects.push(effect) };
+  let isOpen = true;
+  // A straggler must not reach a connection that has gone on to serve another call.
+  const connection = {
+    query: (statement) =>
+      isOpen ? client.query(statement) : Promise.reject(new Error('The transaction has ended.')),
+  };
+  const tx = { ...statementsOn(connection), afterCommit: (effect) => void effects.push(effect) };
   let result;
   try {
-    await tx.run('BEGIN');
-    result = await work(tx);
-    await tx.run('COMMIT');
+    [, result] = await Promise.all([tx.run('BEGIN'), Promise.resolve(tx).then(work)]);
+    const committing = tx.run('COMMIT');
+    isOpen = false;
+    await committing;
     client.release();
   } catch (error) {
+    isOpen = false;
     // Given an error, `release` discards the connection.
     await client.query('ROLLBACK').then(() => client.release(), client.release);
     throw error;

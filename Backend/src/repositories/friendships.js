@@ -1,6 +1,6 @@
 import { blockBetween } from './access.js';
 
-const COLUMNS = `id, state, requester_id AS "requesterId", addressee_id AS "addresseeId"`;
+const COLUMNS = `id, state, delivered, requester_id AS "requesterId", addressee_id AS "addresseeId"`;
 const OF_PAIR = `((requester_id = $1 AND addressee_id = $2) OR (requester_id = $2 AND addressee_id = $1))`;
 /** An undelivered request exists for its sender alone. */
 const KNOWN_TO_MEMBER = `(requester_id = $1 OR (addressee_id = $1 AND delivered))`;
@@ -45,12 +45,12 @@ export const countClosedThisWeek = (db, requesterId, addresseeId) =>
 export const removeExpired = (db) =>
   db.run(`DELETE FROM friendships WHERE NOT ${IS_OPEN} AND NOT ${THIS_WEEK}`);
 
-/** Returns `{delivered}`, or null if the id is in use. */
+/** Returns null if the id is in use. */
 export const addRequest = (tx, id, requesterId, addresseeId) =>
   tx.row(
     `INSERT INTO friendships (id, requester_id, addressee_id, delivered)
      VALUES ($1, $2, $3, NOT ${blockBetween('$2', '$3')})
-     ON CONFLICT DO NOTHING RETURNING delivered`,
+     ON CONFLICT DO NOTHING RETURNING ${COLUMNS}`,
     [id, requesterId, addresseeId],
   );
 

@@ -22,5 +22,8 @@ export const keepReply = (tx, accountId, key, replyWrapped) =>
     replyWrapped,
   ]);
 
+export const release = (tx, accountId, key) =>
+  tx.run('DELETE FROM idempotency_keys WHERE account_id = $1 AND key = $2', [accountId, key]);
+
 export const removeExpired = (db) =>
   db.run(`DELETE FROM idempotency_keys WHERE created_at < now() - interval '30 days'`);

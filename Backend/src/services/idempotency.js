@@ -14,6 +14,10 @@ export default function createIdempotency({ vault }) {
 
       if (await records.claim(tx, memberId, key, callHash)) {
         const reply = await work();
+        if (reply instanceof Error) {
+          await records.release(tx, memberId, key);
+          return reply;
+        }
         const kept = JSON.stringify(keep(reply));
         if (kept) await records.keepReply(tx, memberId, key, vault.wrap(label, kept));
         return reply;

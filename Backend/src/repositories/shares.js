@@ -1,0 +1,64 @@
+const AFFECTED = `post_id AS "postId", owner_id AS "ownerId", recipient_id AS "recipientId"`;
+
+/**
+ * Adds or updates shares with those who are the owner's friends. Returns only what changed:
+ * `isNew` for a first share, `linkChanged` where a link went on or off.
+ */
+export const put = (tx, ownerId, postId, recipients) =>
+  tx.rows(
+    `INSERT INTO shares AS s (post_id, owner_id, post_created_at, recipient_id, extended)
+     SELECT p.id, p.owner_id, p.created_at, wanted.id, wanted.extended
+     FROM posts p, unnest($3::uuid[], $4::boolean[]) wanted (id, extended)
+     WHERE p.id = $2 AND p.owner_id = $1
+       AND EXISTS (SELECT FROM friends WHERE user_id = $1 AND friend_id = wanted.id OFFSET 0)
+     ON CONFLICT (post_id, recipient_id) DO UPDATE SET extended = excluded.extended
+       WHERE s.extended <> excluded.extended
+     RETURNING ${AFFECTED}, extended, xmax = 0 AS "isNew", extended OR xmax <> 0 AS "linkChanged"`,
+    [
+      ownerId,
+      postId,
+      recipients.map(({ userId }) => userId),
+      recipients.map(({ extendToFriends }) => extendToFriends),
+    ],
+  );
+
+export const list = (db, postId) =>
+  db.rows(
+    `SELECT (SELECT card FROM users WHERE id = recipient_id) AS user,
+            extended AS "extendToFriends", shared_at AS "sharedAt"
+     FROM shares WHERE post_id = $1 ORDER BY shared_at, recipient_id`,
+    [postId],
+  );
+
+/** A share's notification goes with it, even where a link still shows the post. */
+const remover =
+  (condition) =>
+  (tx, ...values) =>
+    tx.rows(
+      `WITH gone AS (
+       DELETE FROM shares WHERE ${condition} RETURNING ${AFFECTED}, extended AS "linkChanged"
+     ), unannounced AS (
+       DELETE FROM notifications n USING gone
+       WHERE n.post_id = "postId" AND n.user_id = "recipientId"
+     )
+     SELECT * FROM gone`,
+      values,
+    );
+
+export const removeOne = remover('owner_id = $1 AND post_id = $2 AND recipient_id = $3');
+export const removeOfPost = remover('owner_id = $1 AND post_id = $2');
+export const removeGiven = remover('owner_id = $1 AND recipient_id = $2');
+
+export const closeLinks = (tx, ownerId, { postId, userId }) =>
+  tx.rows(
+    `UPDATE shares SET extended = false
+     WHERE owner_id = $1 AND extended
+       AND ($2::uuid IS NULL OR post_id = $2) AND ($3::uuid IS NULL OR recipient_id = $3)
+     RETURNING ${AFFECTED}, true AS "linkChanged"`,
+    [ownerId, postId, userId],
+  );
+
+export const countLinkedPosts = (db, ownerId) =>
+  db.row('SELECT count(DISTINCT post_id) AS posts FROM shares WHERE owner_id = $1 AND extended', [
+    ownerId,
+  ]);
