@@ -1,0 +1,80 @@
+import pLimit from 'p-limit';
+import { asAppError } from '../errors.js';
+import { createItemMaker, fileNamesFor } from './makeItem.js';
+import { Refusal } from './refusals.js';
+
+/**
+ * Stores captures one at a time, in the order they were made. Each is noted in the draft before
+ * its file moves, and stays there until it is stored, refused or removed.
+ */
+export function createIntake(account, entries) {
+  const makeItem = createItemMaker(account);
+  const inTurn = pLimit(1);
+
+  const discardSource = ({ source }) =>
+    source?.uri && account.background(account.devices.files.discard(source.uri));
+
+  async function drop(dropped) {
+    await entries.remove(
+      dropped.map((entry) => entry.id),
+      dropped.flatMap(fileNamesFor),
+    );
+    await Promise.all(dropped.map(discardSource));
+  }
+
+  async function attempt(id) {
+    const entry = entries.get(id);
+    if (entry?.state !== 'storing') return;
+    try {
+      const item = await makeItem(entry);
+      await entries.update(id, { state: 'ready', item, source: undefined });
+      // Until the draft is written, the next start could only begin again from the source.
+      if (!entries.problem()) await discardSource(entry);
+    } catch (error) {
+      if (!(error instanceof Refusal)) {
+        return entries.update(id, { state: 'failed', problem: asAppError(error).message });
+      }
+      account.notice(error.message, 'danger');
+      await drop([entry]);
+    }
+  }
+
+  /** Takes its turn at once, so that a Save pressed straight after waits for this capture. */
+  const queue = (id, noted) => inTurn(() => noted.then(() => attempt(id)));
+
+  const store = (id, fields) =>
+    queue(id, entries.update(id, { ...fields, state: 'storing', problem: undefined }));
+
+  const add = ({ kind, origin }, sources) =>
+    Promise.all(
+      sources.map((source) => {
+        const id = account.devices.crypto.uuid();
+        return queue(id, entries.add({ id, kind, origin, state: 'storing', source }));
+      }),
+    );
+
+  const storeEach = (...states) =>
+    Promise.all(
+      entries
+        .all()
+        .filter((entry) => states.includes(entry.state))
+        .map((entry) => store(entry.id)),
+    );
+
+  return {
+    add,
+
+    /** Gives an open entry what its device made, which may be nothing. */
+    fill: (entry, [first, ...others]) =>
+      first
+        ? Promise.all([store(entry.id, { source: first }), add(entry, others)])
+        : entries.remove([entry.id]),
+
+    retry: () => storeEach('failed'),
+    resume: () => storeEach('failed', 'storing'),
+
+    /** Runs `work` when no capture is half stored. */
+    whenIdle: (work) => inTurn(work),
+    drop,
+  };
+}

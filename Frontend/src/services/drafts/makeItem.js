@@ -1,0 +1,133 @@
+/**
+ * Turns a device's temporary file into a post item with its files in the media folder. The files
+ * are named after the entry alone, so a run that a kill cut short is finished by running again.
+ */
+import { LIMITS } from '@alcove/common/limits.js';
+import { openBoxes, statedSeconds } from './mp4/boxes.js';
+import { scrubMovie } from './mp4/scrub.js';
+import { unreadable, videoTooLarge, videoTooLong } from './refusals.js';
+
+const PHOTO = { maxEdge: LIMITS.photoEdge, quality: 0.88 };
+const PREVIEW = { maxEdge: LIMITS.previewEdge, quality: 0.72 };
+const PLACEHOLDER = { maxEdge: 24, quality: 0.5, base64: true };
+const PLACEHOLDER_CHARS = 3000;
+/** Camera apps stop a moment after the limit that they were given. */
+const VIDEO_SLACK_SECONDS = 1;
+
+const EXTENSIONS = {
+  photo: { 'image/jpeg': 'jpg' },
+  video: { 'video/mp4': 'mp4', 'video/quicktime': 'mov', 'video/webm': 'webm' },
+  voice: { 'audio/mp4': 'm4a', 'audio/aac': 'aac', 'audio/webm': 'webm' },
+};
+
+function fileOf({ id, kind, source }) {
+  const known = EXTENSIONS[kind];
+  const mime = known[source.mime] ? source.mime : Object.keys(known)[0];
+  return { mime, file: `${id}.${known[mime]}` };
+}
+
+const previewNameOf = (entry) => `${entry.id}-preview.jpg`;
+
+/** Every file that an entry may have, however far its storing got. */
+export const fileNamesFor = (entry) => {
+  if (entry.kind === 'text' || entry.state === 'open') return [];
+  return [entry.item?.file ?? fileOf(entry).file, previewNameOf(entry)];
+};
+
+export function createItemMaker({ devices, folders }) {
+  const { files } = devices;
+  const pathOf = (name) => `${folders.media}/${name}`;
+
+  async function moveIn(uri, name) {
+    try {
+      await files.adopt(uri, pathOf(name));
+    } catch (error) {
+      await files.remove(pathOf(name));
+      throw error;
+    }
+    return files.size(pathOf(name));
+  }
+
+  async function withJpeg(uri, options, work) {
+    const jpeg = await devices.images.toJpeg(uri, options).catch((error) => {
+      throw error.code === 'disk_full' ? error : unreadable('photo', error);
+    });
+    try {
+      return await work(jpeg);
+    } finally {
+      await files.discard(jpeg.uri);
+    }
+  }
+
+  /** An item opens without its preview or placeholder, so neither may cost the capture. */
+  async function previewsOf(entry, uri) {
+    const previewFile = previewNameOf(entry);
+    const results = await Promise.allSettled([
+      withJpeg(uri, PREVIEW, async (jpeg) => ({
+        previewFile,
+        previewSize: await moveIn(jpeg.uri, previewFile),
+      })),
+      withJpeg(uri, PLACEHOLDER, ({ base64 }) =>
+        base64.length <= PLACEHOLDER_CHARS ? { placeholder: base64 } : {},
+      ),
+    ]);
+    return Object.assign({}, ...results.map((result) => result.value));
+  }
+
+  async function moveRecordingIn(entry) {
+    const { file, mime } = fileOf(entry);
+    const size = (await files.size(pathOf(file))) || (await moveIn(entry.source.uri, file));
+    return { file, mime, size };
+  }
+
+  async function photo(entry) {
+    const { file, mime } = fileOf(entry);
+    const stored = await withJpeg(entry.source.uri, PHOTO, async ({ uri, width, height }) => ({
+      width,
+      height,
+      size: await moveIn(uri, file),
+    }));
+    const previews = await previewsOf(entry, await files.uri(pathOf(file), mime));
+    return { file, mime, ...stored, ...previews };
+  }
+
+  async function scrubAndMeasure(path) {
+    try {
+      const boxes = await openBoxes(files, path);
+      await scrubMovie(boxes);
+      return await statedSeconds(boxes);
+    } catch (error) {
+      // A box that is missing or runs short: the file is damaged, and might still hold a location.
+      const isDamage = error instanceof RangeError || error instanceof TypeError;
+      throw isDamage ? unreadable('video', error) : error;
+    }
+  }
+
+  async function video(entry) {
+    const stored = await moveRecordingIn(entry);
+    if (stored.size > LIMITS.fileBytes) throw videoTooLarge(stored.size);
+    const stated = await scrubAndMeasure(pathOf(stored.file));
+
+    const uri = await files.uri(pathOf(stored.file), stored.mime);
+    const [inspection] = await Promise.allSettled([devices.videos.inspect(uri)]);
+    const { frameUri, ...measured } = inspection.value ?? {};
+    const previews = frameUri && (await previewsOf(entry, frameUri));
+    if (frameUri) await files.discard(frameUri);
+
+    const durationSec = measured.durationSec ?? stated ?? entry.source.durationSec;
+    if (!durationSec || !stored.size) throw unreadable('video', inspection.reason);
+    if (entry.origin === 'picker' && durationSec > LIMITS.videoSeconds + VIDEO_SLACK_SECONDS) {
+      throw videoTooLong(durationSec);
+    }
+    return { ...stored, ...measured, durationSec, ...previews };
+  }
+
+  async function voice(entry) {
+    const stored = await moveRecordingIn(entry);
+    if (!stored.size) throw unreadable('recording');
+    const { durationSec, waveform = [] } = entry.source;
+    return { ...stored, durationSec, waveform };
+  }
+
+  return (entry) => ({ photo, video, voice })[entry.kind](entry);
+}
