@@ -1,0 +1,22 @@
+import { createDrafts } from './drafts/index.js';
+import { createGroups } from './groups/index.js';
+import { createInvites } from './invites/index.js';
+import { createLists } from './lists/index.js';
+import { createPeople } from './people/index.js';
+import { createPosts } from './posts/index.js';
+import { createScreenshots } from './screenshots/index.js';
+import { createSharing } from './sharing/index.js';
+import { createUsers } from './users/index.js';
+
+/** The parts of an account. Each is reached as `account.<name>`, and started in this order. */
+export const AREAS = {
+  users: createUsers,
+  people: createPeople,
+  groups: createGroups,
+  invites: createInvites,
+  posts: createPosts,
+  lists: createLists,
+  sharing: createSharing,
+  screenshots: createScreenshots,
+  drafts: createDrafts,
+};

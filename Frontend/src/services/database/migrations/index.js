@@ -1,0 +1,7 @@
+import core from './core.js';
+import drafts from './drafts.js';
+import people from './people.js';
+import posts from './posts.js';
+
+/** A database's version is how many of these it has run. Add to the end; never edit or reorder. */
+export const MIGRATIONS = [core, posts, people, drafts];
