@@ -1,0 +1,102 @@
+import { AppError, ignoreMissing } from '../errors.js';
+import { FRIENDSHIP_EDITS } from './friendshipEdits.js';
+import { ACCEPT, CANCEL, DECLINE, UNFRIEND, WORDING } from './kinds.js';
+import { byName, nameOf } from './names.js';
+import { createRequests } from './requests.js';
+import { createSnapshot } from './snapshot.js';
+
+const LISTS = ['friends', 'incoming', 'outgoing'];
+
+/** Friends, and the requests that lead to them. */
+export function createFriendships(account) {
+  const { api, db, outbox, users } = account;
+
+  const ties = createSnapshot(account, {
+    path: '/friendships',
+    topics: ['people', 'users'],
+    edits: FRIENDSHIP_EDITS,
+    async fromReply(body, tx) {
+      const entries = LISTS.flatMap((list) => body[list].map((entry) => ({ ...entry, list })));
+      await users.remember(
+        tx,
+        entries.map((entry) => entry.user),
+      );
+      return entries.map(({ user, ...tie }) => ({ ...tie, userId: user.id }));
+    },
+  });
+
+  const answer = (id, state, config) => api.patch(`/friendships/${id}`, { state }, config);
+  const senders = {
+    [ACCEPT]: ({ id }, config) => answer(id, 'accepted', config),
+    [DECLINE]: ({ id }, config) => answer(id, 'declined', config).catch(ignoreMissing),
+    [CANCEL]: ({ id }, config) => answer(id, 'cancelled', config).catch(ignoreMissing),
+    [UNFRIEND]: ({ id }, config) => api.delete(`/friendships/${id}`, config).catch(ignoreMissing),
+  };
+  for (const [kind, send] of Object.entries(senders)) {
+    outbox.define(kind, {
+      topics: ['people'],
+      protective: kind === UNFRIEND,
+      describe: WORDING[kind],
+      send,
+      done: (tx, payload) => ties.confirm(tx, kind, payload),
+    });
+  }
+
+  async function queue(tx, kind, tie) {
+    const user = personIn(tie, await users.byIds([tie.userId], tx));
+    await outbox.add(tx, kind, { id: tie.id, userId: tie.userId, name: nameOf(user) });
+  }
+
+  const answering = (kind, list) => (id) =>
+    db.write(['people'], async (tx) => {
+      const tie = (await ties.read(tx)).find((each) => each.id === id);
+      if (tie?.list === list) return queue(tx, kind, tie);
+      // Otherwise the request has been settled. Only an outcome that was not asked for needs a word.
+      if (!tie && kind === ACCEPT) throw new AppError('not_found', 'That request was withdrawn.');
+      if (tie?.list === 'friends' && kind !== ACCEPT) {
+        throw new AppError('already_friends', 'You are already friends.');
+      }
+    });
+
+  return {
+    ties,
+    request: createRequests(account, { ties, accept: (tx, tie) => queue(tx, ACCEPT, tie) }),
+    accept: answering(ACCEPT, 'incoming'),
+    decline: answering(DECLINE, 'incoming'),
+    cancel: answering(CANCEL, 'outgoing'),
+
+    unfriend: (userId) =>
+      db.write(['people', 'posts'], async (tx) => {
+        const all = await ties.read(tx);
+        const tie = all.find((each) => each.userId === userId && each.list === 'friends');
+        if (!tie) return;
+        await queue(tx, UNFRIEND, tie);
+        await account.sharing.dropPerson(tx, userId);
+      }),
+
+    async friendIds() {
+      const friends = (await ties.read()).filter((tie) => tie.list === 'friends');
+      return new Set(friends.map((tie) => tie.userId));
+    },
+
+    /** Friends by name, requests newest first. Only a queued request by invite has no `user`. */
+    async list() {
+      const [all, settled] = await Promise.all([ties.read(), ties.isKnown()]);
+      const known = await users.byIds(all.map((tie) => tie.userId));
+      const [friends, incoming, outgoing] = LISTS.map((list) =>
+        all
+          .filter((tie) => tie.list === list)
+          .map((tie) => ({
+            id: tie.id,
+            user: personIn(tie, known),
+            createdAt: tie.createdAt,
+            pending: Boolean(tie.pending),
+          })),
+      );
+      return { friends: byName(friends), incoming, outgoing, settled };
+    },
+  };
+}
+
+const personIn = ({ userId, username }, known) =>
+  known.get(userId) ?? (username ? { id: userId ?? null, username } : null);

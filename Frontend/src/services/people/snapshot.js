@@ -1,0 +1,48 @@
+/**
+ * The phone's copy of a resource that the server sends whole.
+ *
+ * `edits` maps an outbox kind to a pure `(value, payload) => value`. The same edit draws a queued
+ * write, with `payload.pending` set, and records a confirmed one. An edit must be harmless to apply
+ * twice, because a refresh can bring a write's result while its reply is still on the way.
+ */
+export function createSnapshot(account, { path, topics, empty = [], fromReply, edits }) {
+  const { db, outbox, sync } = account;
+
+  async function load(tx) {
+    const row = await tx.get('SELECT value FROM snapshots WHERE path = ?', [path]);
+    return row ? JSON.parse(row.value) : empty;
+  }
+
+  const save = (tx, value) =>
+    tx.run(
+      `INSERT INTO snapshots VALUES (?, ?)
+       ON CONFLICT DO UPDATE SET value = excluded.value WHERE value <> excluded.value`,
+      [path, JSON.stringify(value)],
+    );
+
+  const refresh = () =>
+    sync.fetch(path, undefined, topics, async (tx, body) => save(tx, await fromReply(body, tx)));
+
+  return {
+    start: () => void sync.on('people', refresh),
+    forget: (tx) => tx.run('DELETE FROM snapshots WHERE path = ?', [path]),
+
+    /** False until the server has been heard from, so that "not yet" is not shown as "none". */
+    isKnown: async () => Boolean(await db.get('SELECT 1 FROM snapshots WHERE path = ?', [path])),
+
+    /** The value as it will be once the outbox is sent. */
+    async read(tx = db) {
+      // Asked for together, so that no write can settle between the two.
+      const [confirmed, queued] = await Promise.all([
+        load(tx),
+        outbox.pending(Object.keys(edits), tx),
+      ]);
+      return queued.reduce(
+        (value, { kind, payload }) => edits[kind](value, { ...payload, pending: true }),
+        confirmed,
+      );
+    },
+
+    confirm: async (tx, kind, payload) => save(tx, edits[kind](await load(tx), payload)),
+  };
+}
