@@ -41,6 +41,9 @@ CREATE TABLE shares (
   post_created_at timestamptz(3) NOT NULL,
   shared_at timestamptz(3) NOT NULL DEFAULT now(),
   extended boolean NOT NULL DEFAULT false,
+  -- A share is its own notification, which halves the rows written and ends both together.
+  -- Null if the recipient had silenced it.
+  notification_id uuid,
   PRIMARY KEY (post_id, recipient_id),
   FOREIGN KEY (owner_id, recipient_id) REFERENCES friends ON DELETE CASCADE
 );

@@ -1,6 +1,6 @@
 import { readCursor } from '@alcove/common/cursor.js';
 import { LIMITS } from '@alcove/common/limits.js';
-import { readEmail, readPhone } from '@alcove/common/text.js';
+import { readEmail, readInviteToken, readPhone } from '@alcove/common/text.js';
 import { z } from 'zod';
 import { TOP } from '../core/paging.js';
 
@@ -26,6 +26,9 @@ export const withAddress = (fields = {}) =>
   z
     .object({ email: typed(readEmail).optional(), phone: typed(readPhone).optional(), ...fields })
     .refine(({ email, phone }) => !email !== !phone, 'Give an email address or a phone number.');
+
+/** The bare token, the link, or a sentence with the link in it. */
+export const inviteToken = typed((text) => readInviteToken(`/invite/${text.trim()}`));
 
 const cursor = typed((text) => {
   const value = readCursor(text);

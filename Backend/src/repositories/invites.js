@@ -1,8 +1,12 @@
 export const findWrapped = async (db, userId) =>
   (await db.column('SELECT token_wrapped FROM invites WHERE user_id = $1', [userId]))[0];
 
-export const findOwnerId = async (db, tokenHash) =>
-  (await db.column('SELECT user_id FROM invites WHERE token_hash = $1', [tokenHash]))[0];
+export const findOwner = async (db, tokenHash) =>
+  (
+    await db.column('SELECT card FROM invites JOIN users ON id = user_id WHERE token_hash = $1', [
+      tokenHash,
+    ])
+  )[0];
 
 export const replace = (tx, userId, tokenHash, tokenWrapped) =>
   tx.run(

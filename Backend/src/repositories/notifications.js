@@ -1,4 +1,6 @@
-import { pageValues } from '../core/paging.js';
+import { newest, pageValues } from './paging.js';
+
+const OLDEST_KEPT = `now() - interval '90 days'`;
 
 /** The wire form of the notification `n`, but for its `actor`. */
 const COLUMNS = `n.id, n.kind, n.post_id AS "postId", n.thread_id AS "threadId", n.at`;
@@ -19,9 +21,14 @@ export const add = (tx, memberIds, { kind, actorId, postId, threadId }) =>
 
 export const list = (db, memberId, query) =>
   db.rows(
-    `SELECT ${COLUMNS}, (SELECT card FROM users WHERE id = n.actor_id) AS actor
-     FROM notifications n WHERE n.user_id = $1 AND (n.at, n.id) < ($2, $3)
-     ORDER BY n.at DESC, n.id DESC LIMIT $4`,
+    `SELECT ${COLUMNS}, (SELECT card FROM users WHERE id = n.actor_id) AS actor FROM (
+       (SELECT at, id, kind, actor_id, post_id, thread_id FROM notifications
+        WHERE user_id = $1 AND ${newest('at', 'id')})
+       UNION ALL
+       (SELECT shared_at, notification_id, 'share', owner_id, post_id, NULL FROM shares
+        WHERE recipient_id = $1 AND notification_id IS NOT NULL AND shared_at > ${OLDEST_KEPT}
+          AND ${newest('shared_at', 'notification_id')})
+     ) n ORDER BY n.at DESC, n.id DESC LIMIT $4`,
     [memberId, ...pageValues(query)],
   );
 
@@ -32,8 +39,7 @@ export const removeFrom = (tx, memberId, actorId, kinds) =>
     kinds,
   ]);
 
-export const removeExpired = (db) =>
-  db.run(`DELETE FROM notifications WHERE at < now() - interval '90 days'`);
+export const removeExpired = (db) => db.run(`DELETE FROM notifications WHERE at < ${OLDEST_KEPT}`);
 
 export const silencedKinds = (db, memberId) =>
   db.column('SELECT unnest(silenced_kinds) FROM users WHERE id = $1', [memberId]);

@@ -1,10 +1,6 @@
-/** Every list takes the viewer as $1, the cursor as ($2, $3) and the number of rows as $4. */
-import { pageValues } from '../core/paging.js';
 import { maySee, viaFriend } from './access.js';
+import { newest, pageValues } from './paging.js';
 import { hasAllFiles, postColumns } from './posts.js';
-
-const newest = (time, id) =>
-  `(${time}, ${id}) < ($2, $3) ORDER BY ${time} DESC, ${id} DESC LIMIT $4`;
 
 const OWN_PAGE = `FROM posts p
   WHERE p.owner_id = $1 AND ${hasAllFiles('p')} AND ${newest('p.created_at', 'p.id')}`;

@@ -34,7 +34,8 @@ export async function lockVisible(tx, viewerId, id) {
 
 export const findOwn = (db, ownerId, id) =>
   db.row(
-    `SELECT ${hasAllFiles('p')} AS "hasAllFiles" FROM posts p WHERE id = $2 AND owner_id = $1`,
+    `SELECT ${hasAllFiles('p')} AS "hasAllFiles", (SELECT card FROM users WHERE id = $1) AS owner
+     FROM posts p WHERE id = $2 AND owner_id = $1`,
     [ownerId, id],
   );
 

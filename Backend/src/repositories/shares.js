@@ -1,3 +1,5 @@
+import { wantsNotice } from './notifications.js';
+
 const AFFECTED = `post_id AS "postId", owner_id AS "ownerId", recipient_id AS "recipientId"`;
 
 /**
@@ -6,14 +8,17 @@ const AFFECTED = `post_id AS "postId", owner_id AS "ownerId", recipient_id AS "r
  */
 export const put = (tx, ownerId, postId, recipients) =>
   tx.rows(
-    `INSERT INTO shares AS s (post_id, owner_id, post_created_at, recipient_id, extended)
-     SELECT p.id, p.owner_id, p.created_at, wanted.id, wanted.extended
+    `INSERT INTO shares AS s (post_id, owner_id, post_created_at, recipient_id, extended, notification_id)
+     SELECT p.id, p.owner_id, p.created_at, wanted.id, wanted.extended,
+       (SELECT gen_random_uuid() FROM users u
+        WHERE u.id = wanted.id AND ${wantsNotice('u', '$1', `'share'`)})
      FROM posts p, unnest($3::uuid[], $4::boolean[]) wanted (id, extended)
      WHERE p.id = $2 AND p.owner_id = $1
        AND EXISTS (SELECT FROM friends WHERE user_id = $1 AND friend_id = wanted.id OFFSET 0)
      ON CONFLICT (post_id, recipient_id) DO UPDATE SET extended = excluded.extended
        WHERE s.extended <> excluded.extended
-     RETURNING ${AFFECTED}, extended, xmax = 0 AS "isNew", extended OR xmax <> 0 AS "linkChanged"`,
+     RETURNING ${AFFECTED}, extended, xmax = 0 AS "isNew", extended OR xmax <> 0 AS "linkChanged",
+       notification_id AS "notificationId", shared_at AS "sharedAt"`,
     [
       ownerId,
       postId,
@@ -30,18 +35,11 @@ export const list = (db, postId) =>
     [postId],
   );
 
-/** A share's notification goes with it, even where a link still shows the post. */
 const remover =
   (condition) =>
   (tx, ...values) =>
     tx.rows(
-      `WITH gone AS (
-       DELETE FROM shares WHERE ${condition} RETURNING ${AFFECTED}, extended AS "linkChanged"
-     ), unannounced AS (
-       DELETE FROM notifications n USING gone
-       WHERE n.post_id = "postId" AND n.user_id = "recipientId"
-     )
-     SELECT * FROM gone`,
+      `DELETE FROM shares WHERE ${condition} RETURNING ${AFFECTED}, extended AS "linkChanged"`,
       values,
     );
 

@@ -16,9 +16,10 @@ function listOf({ state, isMine }) {
 }
 
 /** An outgoing request shows so little that one across a block can look the same. */
+const asAddressee = ({ id, username, isFounder }) => ({ id, username, isFounder });
+
 function toEntry(row) {
-  const { id, username, isFounder } = row.user;
-  const user = listOf(row) === 'outgoing' ? { id, username, isFounder } : row.user;
+  const user = listOf(row) === 'outgoing' ? asAddressee(row.user) : row.user;
   return { id: row.id, user, createdAt: row.createdAt };
 }
 
@@ -79,6 +80,9 @@ export default function createFriendships({ db, settings, events, hooks, service
   return {
     describe,
 
+    /** Whom a request by this invite would go to. */
+    inviter: async (token) => asAddressee(await services.invites.ownerOf(db, token)),
+
     async list(memberId) {
       const lists = { friends: [], incoming: [], outgoing: [] };
       for (const row of await friendships.list(db, memberId)) lists[listOf(row)].push(toEntry(row));
@@ -86,7 +90,7 @@ export default function createFriendships({ db, settings, events, hooks, service
     },
 
     async request(tx, memberId, { id = randomUUID(), userId, inviteToken }) {
-      const otherId = userId ?? (await services.invites.ownerOf(tx, inviteToken));
+      const otherId = userId ?? (await services.invites.ownerOf(tx, inviteToken)).id;
       await services.users.lockPair(tx, memberId, otherId, 'add');
       const existing = await friendships.openBetween(tx, memberId, otherId);
       if (existing.some(({ state }) => state === 'accepted')) throw alreadyFriends();

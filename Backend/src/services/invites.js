@@ -28,11 +28,11 @@ export default function createInvites({ db, settings, vault, events }) {
       return issue(tx, memberId);
     },
 
-    isLive: async (token) => Boolean(await invites.findOwnerId(db, hashToken(token))),
+    isLive: async (token) => Boolean(await invites.findOwner(db, hashToken(token))),
 
     async ownerOf(tx, token) {
-      const ownerId = await invites.findOwnerId(tx, hashToken(token));
-      if (ownerId) return ownerId;
+      const owner = await invites.findOwner(tx, hashToken(token));
+      if (owner) return owner;
       throw new ApiError(404, 'not_found', 'That invite link no longer works. Ask for a new one.');
     },
   };

@@ -9,7 +9,14 @@ async function readToggles(db, memberId) {
 }
 
 export default function createNotifications({ db, events }) {
+  function announce(tx, memberId, notification) {
+    events.emit(tx, [memberId], EVENTS.notificationNew, notification);
+    return notification;
+  }
+
   return {
+    announce,
+
     /**
      * Stores and announces one `cause`, `{kind, actorId, postId?, threadId?}`, for each of the
      * members who has neither muted the actor nor switched the kind off. Returns what was sent.
@@ -20,11 +27,7 @@ export default function createNotifications({ db, events }) {
         notifications.add(tx, memberIds, cause),
         users.findById(tx, cause.actorId, cause.actorId),
       ]);
-      return added.map(({ memberId, ...fields }) => {
-        const notification = { ...fields, actor };
-        events.emit(tx, [memberId], EVENTS.notificationNew, notification);
-        return notification;
-      });
+      return added.map(({ memberId, ...fields }) => announce(tx, memberId, { ...fields, actor }));
     },
 
     async list(memberId, query) {

@@ -13,6 +13,15 @@ function mergeRepeats(recipients) {
   return Array.from(links, ([userId, extendToFriends]) => ({ userId, extendToFriends }));
 }
 
+const toNotification = ({ notificationId, postId, sharedAt }, actor) => ({
+  id: notificationId,
+  kind: 'share',
+  actor,
+  postId,
+  threadId: null,
+  at: sharedAt,
+});
+
 export default function createShares({ db, services }) {
   return {
     async list(ownerId, postId) {
@@ -34,18 +43,17 @@ export default function createShares({ db, services }) {
       }
 
       const isWider = ({ isNew, extended }) => isNew || extended;
-      const newcomers = changed.filter(({ isNew }) => isNew).map(({ recipientId }) => recipientId);
       await services.revocation.afterNarrowing(
         tx,
         ownerId,
         changed.filter((row) => !isWider(row)),
       );
       await services.revocation.hintAudience(tx, ownerId, changed.filter(isWider));
-      await services.notifications.notify(tx, newcomers, {
-        kind: 'share',
-        actorId: ownerId,
-        postId,
-      });
+      changed
+        .filter(({ isNew, notificationId }) => isNew && notificationId)
+        .forEach((row) =>
+          services.notifications.announce(tx, row.recipientId, toNotification(row, post.owner)),
+        );
 
       const holders = new Set(current.map(({ user }) => user.id));
       const skipped = recipients.map(({ userId }) => userId).filter((id) => !holders.has(id));

@@ -1,10 +1,6 @@
-import { readInviteToken } from '@alcove/common/text.js';
 import { z } from 'zod';
-import { ids, typed, uuid } from '../schemas.js';
+import { ids, inviteToken, uuid } from '../schemas.js';
 import { writing } from '../writing.js';
-
-/** The bare token, the link, or a sentence with the link in it. */
-const inviteToken = typed((text) => readInviteToken(`/invite/${text.trim()}`));
 
 const request = z
   .object({ id: uuid, userId: uuid, inviteToken })

@@ -1,9 +1,17 @@
+import { z } from 'zod';
+import { inviteToken } from '../schemas.js';
 import { writing } from '../writing.js';
 
 export default async function inviteRoutes(app) {
-  const { invites } = app.context.services;
+  const { friendships, invites } = app.context.services;
 
   app.get('/invite', ({ memberId }) => invites.get(memberId));
+
+  app.get(
+    '/invites/:token',
+    { schema: { params: z.object({ token: inviteToken }) }, config: { perMinute: 60 } },
+    async ({ params }) => ({ user: await friendships.inviter(params.token) }),
+  );
 
   app.post(
     '/invite/reset',
