@@ -44,6 +44,7 @@ export async function detachFromServer(tx, row) {
     server_id: null,
     key: null,
     error: null,
+    audience_known: 0,
     lane_turn: null,
     saved_place: null,
     last_screenshot_at: null,

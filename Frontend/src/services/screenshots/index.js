@@ -35,7 +35,6 @@ export function createScreenshots(account) {
 
   async function receive({ postId, viewer, at }) {
     await db.write(['posts'], (tx) => store(tx, postId, [{ viewer, at }]));
-    if ((await account.people.hiddenIds()).muted.includes(viewer.id)) return;
     account.notice(`${viewer.displayName} took a screenshot of your post.`, 'caution');
   }
 

@@ -1,5 +1,5 @@
 import { ignoreMissing, isPassing } from '../errors.js';
-import { findPost } from '../posts/rows.js';
+import { findPost, updatePost } from '../posts/rows.js';
 
 const byName = (a, b) => (a.user.displayName ?? '').localeCompare(b.user.displayName ?? '');
 
@@ -16,6 +16,7 @@ export function createAudience(account, narrowing) {
         tx,
         shares.map((share) => share.user),
       );
+      await updatePost(tx, id, { audience_known: 1 });
       await tx.run('DELETE FROM shares WHERE post_id = ?', [id]);
       await tx.run('INSERT INTO shares SELECT ?, value ->> 0, value ->> 1 FROM json_each(?)', [
         id,
@@ -61,6 +62,7 @@ export function createAudience(account, narrowing) {
         const taken = await account.screenshots.takenOf(tx, row);
         const users = await account.users.byIds([...recipients.keys(), ...taken.keys()], tx);
         return {
+          known: !row.server_id || Boolean(row.audience_known),
           recipients: [...recipients]
             .map(([id, share]) => ({
               ...share,
@@ -80,7 +82,7 @@ export function createAudience(account, narrowing) {
       const { pending, likely } = await db.get(
         `SELECT (SELECT count(DISTINCT post_id) FROM pending_shares WHERE extended) AS pending,
            (SELECT count(*) FROM posts WHERE state = 'shared'
-              AND coalesce((SELECT max(extended) FROM shares WHERE post_id = posts.id), 1)) AS likely`,
+              AND (NOT audience_known OR id IN (SELECT post_id FROM shares WHERE extended))) AS likely`,
       );
       if (!account.connection.online) return pending + likely;
       try {

@@ -122,6 +122,9 @@ export function createSharing(account) {
       return rows.map(() => TAKING_BACK.withdrawing);
     },
 
-    forgetReceived: (tx) => tx.run('DELETE FROM shares'),
+    async forgetReceived(tx) {
+      await tx.run('DELETE FROM shares');
+      await tx.run('UPDATE posts SET audience_known = 0 WHERE audience_known');
+    },
   };
 }

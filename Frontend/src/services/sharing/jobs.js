@@ -11,6 +11,7 @@ export async function renewIdentity(tx, crypto, row) {
   await updatePost(tx, row.id, {
     server_id: crypto.uuid(),
     key: await crypto.newKey(),
+    audience_known: 1,
     items: JSON.stringify(items),
   });
 }

@@ -15,6 +15,8 @@ CREATE TABLE posts (
   -- The post's turn in the upload lane, while it waits there.
   lane_turn INTEGER,
   error TEXT,
+  -- 0 until this phone has made or fetched the post's shares.
+  audience_known INTEGER NOT NULL DEFAULT 0,
   -- The server id that an imported post had when it was exported.
   former_server_id TEXT,
   last_screenshot_at TEXT,
