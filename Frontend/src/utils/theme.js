@@ -39,11 +39,29 @@ export const colors = {
   scrim: 'rgba(11, 15, 24, 0.78)',
 };
 
+const tone = (ink, fill, line) => ({ ink, fill, line });
+
+/** What the `tone` prop of a common component may be. */
+export const tones = {
+  text: tone(colors.text, colors.wash, colors.line),
+  quiet: tone(colors.quiet, colors.wash, colors.hairline),
+  info: tone(colors.quiet, colors.wash, colors.line),
+  accent: tone(colors.accent, colors.accentFill, colors.accentLine),
+  founder: tone(colors.founder, colors.founderFill, colors.founderLine),
+  caution: tone(colors.caution, colors.cautionFill, colors.cautionLine),
+  danger: tone(colors.danger, colors.dangerFill, colors.dangerLine),
+  good: tone(colors.good, colors.goodFill, colors.goodLine),
+  onAccent: tone(colors.onAccent, colors.accent, colors.accent),
+};
+
 export const space = { xs: 4, sm: 8, md: 16, lg: 24, xl: 32, xxl: 48 };
 
 export const radius = { sm: 8, md: 12, lg: 16, xl: 20, full: 999 };
 
 export const sizes = { target: 44, input: 52, button: 54, column: 600 };
+
+/** Full width on a phone, centred on a tablet. */
+export const column = { width: '100%', maxWidth: sizes.column, alignSelf: 'center' };
 
 export const fontSizes = { xs: 11, sm: 13, md: 15, lg: 17, xl: 20, xxl: 26, display: 34, hero: 42 };
 

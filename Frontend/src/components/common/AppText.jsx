@@ -1,0 +1,44 @@
+import { StyleSheet, Text } from 'react-native';
+import { isRightToLeft } from '../../utils/direction.js';
+import { fonts, fontSizes, tones } from '../../utils/theme.js';
+
+/** Type that is large already grows less, so that a single word still fits a narrow phone. */
+const MAX_GROWTH = { hero: 1.2, display: 1.3, title: 1.5 };
+
+/**
+ * variant: hero 42, display 34, title 26, subtitle 20 (serif); heading 17, strong 15 (bold);
+ *   body 15, small 13, tiny 11; label 11 (bold).
+ * tone: a key of `tones`. align: left, center or right; without it, text lies the way it reads.
+ */
+export function AppText({ variant = 'body', tone = 'text', align, style, children, ...rest }) {
+  const flipped = typeof children === 'string' && isRightToLeft(children);
+  return (
+    <Text
+      maxFontSizeMultiplier={MAX_GROWTH[variant]}
+      style={[
+        styles[variant],
+        { color: tones[tone].ink },
+        flipped && styles.flipped,
+        align && { textAlign: align },
+        style,
+      ]}
+      {...rest}
+    >
+      {children}
+    </Text>
+  );
+}
+
+const styles = StyleSheet.create({
+  hero: { fontFamily: fonts.serif, fontSize: fontSizes.hero, lineHeight: 48 },
+  display: { fontFamily: fonts.serif, fontSize: fontSizes.display, lineHeight: 42 },
+  title: { fontFamily: fonts.serif, fontSize: fontSizes.xxl, lineHeight: 34 },
+  subtitle: { fontFamily: fonts.serif, fontSize: fontSizes.xl, lineHeight: 28 },
+  heading: { fontFamily: fonts.bold, fontSize: fontSizes.lg, lineHeight: 23 },
+  strong: { fontFamily: fonts.bold, fontSize: fontSizes.md, lineHeight: 20 },
+  body: { fontFamily: fonts.regular, fontSize: fontSizes.md, lineHeight: 22 },
+  small: { fontFamily: fonts.regular, fontSize: fontSizes.sm, lineHeight: 18 },
+  tiny: { fontFamily: fonts.regular, fontSize: fontSizes.xs, lineHeight: 15 },
+  label: { fontFamily: fonts.bold, fontSize: fontSizes.xs, lineHeight: 15 },
+  flipped: { textAlign: 'right', writingDirection: 'rtl' },
+});

@@ -1,0 +1,127 @@
+import { useEffect, useEffectEvent, useState } from 'react';
+import { Animated, Easing, Platform, Pressable, ScrollView, StyleSheet, View } from 'react-native';
+import { KeyboardAvoidingView } from 'react-native-keyboard-controller';
+import { useReducedMotion } from 'react-native-reanimated';
+import { useSafeAreaInsets } from 'react-native-safe-area-context';
+import { colors, column, motion, radius, sizes, space } from '../../utils/theme.js';
+import { AppText } from './AppText.jsx';
+import { useDragToClose } from './useDragToClose.js';
+
+const RISE = 160;
+
+/**
+ * A sheet's backdrop and panel, filling its parent. Use it directly as a route with
+ * `{presentation: 'transparentModal', animation: 'fade'}`; anywhere else use Sheet.
+ * title. footer: stays under the content. onClose: the backdrop, or a drag down on the title.
+ * scroll: false for content that is a list; the panel is then tall and the content fills it.
+ * The content is padded by 16 at the sides (contentStyle). leaving, onGone: how Sheet closes it.
+ */
+export function SheetPanel({
+  title,
+  footer,
+  onClose,
+  scroll = true,
+  leaving = false,
+  onGone,
+  contentStyle,
+  children,
+  ...rest
+}) {
+  const insets = useSafeAreaInsets();
+  const shown = usePresence(leaving, onGone);
+  const { drag, handlers } = useDragToClose(onClose);
+  const rise = shown.interpolate({ inputRange: [0, 1], outputRange: [RISE, 0] });
+
+  return (
+    <KeyboardAvoidingView
+      role="dialog"
+      aria-label={title}
+      onAccessibilityEscape={onClose}
+      behavior="padding"
+      keyboardVerticalOffset={-insets.bottom}
+      style={styles.fill}
+      {...rest}
+    >
+      <Animated.View
+        style={[styles.stage, { opacity: shown, paddingTop: insets.top + sizes.target }]}
+      >
+        <Pressable role="button" aria-label="Close" onPress={onClose} style={styles.backdrop} />
+        <Animated.View
+          style={[styles.lift, !scroll && styles.tall, { transform: [{ translateY: rise }] }]}
+        >
+          <Animated.View
+            style={[
+              styles.panel,
+              { paddingBottom: insets.bottom + space.md, transform: [{ translateY: drag }] },
+            ]}
+          >
+            <View style={styles.top} {...handlers}>
+              <View style={styles.handle} />
+              {title ? (
+                <AppText role="heading" variant="title" numberOfLines={4} selectable={false}>
+                  {title}
+                </AppText>
+              ) : null}
+            </View>
+            {scroll ? (
+              <ScrollView
+                alwaysBounceVertical={false}
+                keyboardShouldPersistTaps="handled"
+                contentContainerStyle={[styles.content, contentStyle]}
+              >
+                {children}
+              </ScrollView>
+            ) : (
+              <View style={[styles.fill, styles.content, contentStyle]}>{children}</View>
+            )}
+            {footer ? <View style={[styles.content, styles.footer]}>{footer}</View> : null}
+          </Animated.View>
+        </Animated.View>
+      </Animated.View>
+    </KeyboardAvoidingView>
+  );
+}
+
+/** Runs from 0 to 1 on arrival and back when leaving; under reduced motion, in no time. */
+function usePresence(leaving, onGone) {
+  const still = useReducedMotion();
+  const [shown] = useState(() => new Animated.Value(still ? 1 : 0));
+  const gone = useEffectEvent(() => onGone?.());
+  useEffect(() => {
+    const duration = leaving ? motion.quick : motion.slide;
+    const animation = Animated.timing(shown, {
+      toValue: leaving ? 0 : 1,
+      duration: still ? 0 : duration,
+      easing: Easing.out(Easing.cubic),
+      useNativeDriver: Platform.OS !== 'web',
+    });
+    animation.start(({ finished }) => finished && leaving && gone());
+    return () => animation.stop();
+  }, [leaving, shown, still]);
+  return shown;
+}
+
+const styles = StyleSheet.create({
+  fill: { flex: 1 },
+  stage: { flex: 1, justifyContent: 'flex-end', overflow: 'hidden' },
+  backdrop: { position: 'absolute', inset: 0, backgroundColor: colors.scrim },
+  lift: { ...column, flexShrink: 1 },
+  tall: { height: 680 },
+  panel: {
+    flexGrow: 1,
+    flexShrink: 1,
+    borderTopLeftRadius: radius.xl,
+    borderTopRightRadius: radius.xl,
+    backgroundColor: colors.card,
+  },
+  top: { gap: space.md, paddingHorizontal: space.md, paddingTop: 10, paddingBottom: 12 },
+  handle: {
+    width: 36,
+    height: 5,
+    alignSelf: 'center',
+    borderRadius: radius.full,
+    backgroundColor: colors.faint,
+  },
+  content: { gap: 12, paddingHorizontal: space.md },
+  footer: { paddingTop: space.md },
+});
