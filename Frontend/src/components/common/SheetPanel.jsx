@@ -3,8 +3,9 @@ import { Animated, Easing, Platform, Pressable, ScrollView, StyleSheet, View } f
 import { KeyboardAvoidingView } from 'react-native-keyboard-controller';
 import { useReducedMotion } from 'react-native-reanimated';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
-import { colors, column, motion, radius, sizes, space } from '../../utils/theme.js';
+import { colors, column, motion, radius, space } from '../../utils/theme.js';
 import { AppText } from './AppText.jsx';
+import { Tappable } from './Tappable.jsx';
 import { useDragToClose } from './useDragToClose.js';
 
 const RISE = 160;
@@ -42,10 +43,10 @@ export function SheetPanel({
       style={styles.fill}
       {...rest}
     >
-      <Animated.View
-        style={[styles.stage, { opacity: shown, paddingTop: insets.top + sizes.target }]}
-      >
-        <Pressable role="button" aria-label="Close" onPress={onClose} style={styles.backdrop} />
+      <Animated.View style={[styles.stage, { opacity: shown, paddingTop: insets.top }]}>
+        <Pressable aria-hidden tabIndex={-1} onPress={onClose} style={styles.backdrop} />
+        {/* A screen reader taps a control's middle, and the backdrop's lies under the panel. */}
+        <Tappable label="Close" onPress={onClose} style={styles.above} />
         <Animated.View
           style={[styles.lift, !scroll && styles.tall, { transform: [{ translateY: rise }] }]}
         >
@@ -105,6 +106,7 @@ const styles = StyleSheet.create({
   fill: { flex: 1 },
   stage: { flex: 1, justifyContent: 'flex-end', overflow: 'hidden' },
   backdrop: { position: 'absolute', inset: 0, backgroundColor: colors.scrim },
+  above: { flexGrow: 1, outlineStyle: 'solid', outlineWidth: 0 },
   lift: { ...column, flexShrink: 1 },
   tall: { height: 680 },
   panel: {
