@@ -12,7 +12,7 @@ const wrongCode = () => badInput('That code is not right. Check it and try again
 const deadCode = () => badInput('That code no longer works. Ask for a new one.', 'wrong_code');
 
 /** Proves that someone can read what is sent to an address: `{email}` or `{phone}`. */
-export default function createCodes({ db, settings, vault, mailer, sms }) {
+export default function createCodes({ db, settings, vault, mailer, sms, log }) {
   const hashAddress = ({ email, phone }) => vault.hash('address', email ?? phone);
   const hashCode = (addressHash, code) => vault.hash(`code ${addressHash}`, code);
 
@@ -62,9 +62,12 @@ export default function createCodes({ db, settings, vault, mailer, sms }) {
         await deliver(address, code);
       } catch (error) {
         await codes.uncountSend(db, addressHash);
-        throw error.command === 'RCPT TO' && error.responseCode >= 500
-          ? badInput('Mail cannot be sent to that address. Check it and try again.')
-          : unavailable(error, 'The code could not be sent. Try again shortly.');
+        if (error.command !== 'RCPT TO' || error.responseCode < 500) {
+          throw unavailable(error, 'The code could not be sent. Try again shortly.');
+        }
+        // Usually a typing slip, but a mail server that is set up wrongly says the same.
+        log.warn({ smtpStatus: error.responseCode }, 'mail server refused a recipient');
+        throw badInput('Mail cannot be sent to that address. Check it and try again.');
       }
     },
 

@@ -1,3 +1,4 @@
+export * from './checks.js';
 export * from './client.js';
 export * from './database.js';
 export * from './mailbox.js';

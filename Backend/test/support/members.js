@@ -40,9 +40,27 @@ export async function createPost(owner, fields) {
   return { ...(await owner.ok.post('/posts', body)), key: body.key };
 }
 
+/** As `createPost`, with one uploaded `file`. */
+export async function createPostWithFile(owner, fields) {
+  const post = await createPost(owner, { ...fields, files: 1 });
+  const file = randomBytes(100);
+  await owner.ok.put(`/media/${post.items[0].mediaKey}`, file);
+  return { ...post, file };
+}
+
 export const shareBody = (members, { link = false } = {}) => ({
   recipients: members.map(({ id }) => ({ userId: id, extendToFriends: link })),
 });
 
 export const share = (owner, post, members, options) =>
   owner.ok.post(`/posts/${post.id}/shares`, shareBody(members, options));
+
+/** An owner's post, shared with a friend with the link on, and so seen by that friend's friend. */
+export async function createLinkedPost(server) {
+  const [owner, friend, hop] = await server.members('Owner', 'Friend', 'Hop');
+  const friendship = await befriend(owner, friend);
+  const hopFriendship = await befriend(friend, hop);
+  const post = await createPostWithFile(owner);
+  await share(owner, post, [friend], { link: true });
+  return { owner, friend, hop, post, friendship, hopFriendship };
+}
