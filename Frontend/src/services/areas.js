@@ -2,6 +2,7 @@ import { createDrafts } from './drafts/index.js';
 import { createGroups } from './groups/index.js';
 import { createInvites } from './invites/index.js';
 import { createLists } from './lists/index.js';
+import { createMedia } from './media/index.js';
 import { createPeople } from './people/index.js';
 import { createPosts } from './posts/index.js';
 import { createScreenshots } from './screenshots/index.js';
@@ -18,5 +19,6 @@ export const AREAS = {
   lists: createLists,
   sharing: createSharing,
   screenshots: createScreenshots,
+  media: createMedia,
   drafts: createDrafts,
 };
