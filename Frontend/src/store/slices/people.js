@@ -33,7 +33,11 @@ export const {
   acceptRequest: action(({ people }, id) => people.accept(id)),
   declineRequest: action(({ people }, id) => people.decline(id)),
   cancelRequest: action(({ people }, id) => people.cancel(id)),
-  unfriend: action(({ people }, userId) => people.unfriend(userId)),
+  // Waits for the send, so that the links counted next are those that outlast the friendship.
+  unfriend: action(async ({ people, outbox }, userId) => {
+    await people.unfriend(userId);
+    await outbox.flush();
+  }),
 
   blocked: live(WITH_NAMES, ({ people }) => people.blocked()),
   block: action(({ people }, userId) => people.block(userId)),

@@ -1,0 +1,47 @@
+/** For each thing done about a person: what is said first, if anything, and what after. */
+export const QUESTIONS = {
+  Mute: (name, { isFriend }) => ({
+    body: `Their posts leave your feed, and you get no notifications from them. ${
+      isFriend ? 'You stay friends and can still chat. ' : ''
+    }They aren’t told.`,
+    result: `${name} is muted.`,
+  }),
+
+  Unmute: (name) => ({ result: `${name} is no longer muted.` }),
+
+  Unfriend: (name) => ({
+    body:
+      'Everything you shared with each other is taken back, saved posts too. They leave your ' +
+      'groups, and your chat becomes read-only. Becoming friends again doesn’t bring the posts back.',
+    danger: true,
+    result: `You and ${name} are no longer friends.`,
+  }),
+
+  Block: (name, { isFriend }) => ({
+    body: `${
+      isFriend
+        ? 'You stop being friends, and your chat becomes read-only.'
+        : 'Any request between you is cancelled.'
+    } Neither of you sees the other’s posts, saved ones included, and they can’t find or reach you. They aren’t told.`,
+    danger: true,
+    result: `${name} is blocked.`,
+  }),
+
+  Unblock: (name) => ({
+    body:
+      'They can find you and send a request again, and may see posts that you open to a ' +
+      'friend’s friends. A past friendship and what you shared with them don’t come back.',
+    result: `${name} is no longer blocked.`,
+  }),
+};
+
+export const closeLinksQuestion = (name, count) => ({
+  title: 'Switch off your links?',
+  body: `${
+    count === 1 ? 'One of your posts is' : `${count.toLocaleString('en-US')} of your posts are`
+  } open to friends of friends, so ${name} might still see ${
+    count === 1 ? 'it' : 'them'
+  } through someone you both know. With links off, only the people you chose can.`,
+  action: 'Switch links off',
+  cancel: 'Leave them on',
+});
