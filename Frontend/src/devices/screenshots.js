@@ -1,0 +1,17 @@
+import * as ScreenCapture from 'expo-screen-capture';
+import { Platform } from 'react-native';
+
+// Before Android 14, noticing a screenshot takes access to the whole photo library.
+const ANDROID_14 = 34;
+
+export const screenshots = {
+  canDetect: Platform.OS !== 'android' || Platform.Version >= ANDROID_14,
+
+  subscribe(listener) {
+    const subscription = ScreenCapture.addScreenshotListener(() => listener());
+    return () => subscription.remove();
+  },
+
+  block: (key) => ScreenCapture.preventScreenCaptureAsync(key),
+  unblock: (key) => ScreenCapture.allowScreenCaptureAsync(key),
+};
