@@ -1,5 +1,6 @@
 import fs from 'node:fs';
 import { join } from 'node:path';
+import { createLinks } from '../app/devices/links.js';
 import { crypto } from './crypto.js';
 import { createDatabase } from './database.js';
 import { createFiles } from './files.js';
@@ -51,6 +52,7 @@ export function createNodeDevices(folder) {
     transport: { ...transport },
     network: createSwitch(),
     lifecycle: createSwitch(),
+    links: createLinks(null),
     system: {
       name: 'Node',
       confirmOwner: async () => true,

@@ -2,6 +2,7 @@ import { constants } from 'node:fs';
 import fs from 'node:fs/promises';
 import { dirname, join } from 'node:path';
 import { fileURLToPath, pathToFileURL } from 'node:url';
+import { flaggingFullDisk } from '../../Frontend/src/devices/diskFull.js';
 
 const unlessMissing = (promise, fallback) =>
   promise.catch((error) => {
@@ -19,15 +20,11 @@ async function withHandle(file, flags, work) {
 }
 
 /** Runs `work` once `file` has a folder to go in. */
-async function writing(file, work) {
-  try {
+const writing = (file, work) =>
+  flaggingFullDisk(async () => {
     await fs.mkdir(dirname(file), { recursive: true });
     await work(file);
-  } catch (error) {
-    if (error.code === 'ENOSPC') error.code = 'disk_full';
-    throw error;
-  }
-}
+  });
 
 export function createFiles(root) {
   const locate = (path) => join(root, path);

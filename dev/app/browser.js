@@ -1,0 +1,8 @@
+import { createBrowserDevices } from './devices/index.js';
+
+export { OnlyTab as Frame } from './OnlyTab.jsx';
+export const apiUrl = globalThis.ALCOVE_API_URL ?? process.env.EXPO_PUBLIC_API_URL;
+export const devices = createBrowserDevices();
+
+// Lets a journey, or a developer at the console, look into the "phone".
+globalThis.alcoveDevices = devices;

@@ -1,0 +1,16 @@
+/** What a person does on the screens, for phones that have none. */
+import { HINT_TOPICS } from '@alcove/common/names.js';
+
+/** Signs in with a mailed code, and makes the profile if the account has none. */
+export async function signInByMail(session, mailbox, { email, username, displayName }) {
+  await session.requestCode({ email });
+  await session.verify({ email, code: mailbox.codeFor(email) });
+  if (!session.account) await session.createProfile({ username, displayName });
+  await session.account.connection.whenOnline();
+}
+
+/** Sends what is queued, then fetches everything again. */
+export async function syncAll({ outbox, sync }) {
+  await outbox.flush();
+  await Promise.all(HINT_TOPICS.map((topic) => sync.run(topic)));
+}
