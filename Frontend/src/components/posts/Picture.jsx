@@ -1,0 +1,35 @@
+import { Image } from 'expo-image';
+import { StyleSheet } from 'react-native';
+import { useMediaSource } from '../../hooks/useMediaSource.js';
+
+/**
+ * One layer of a picture. Nothing goes to the image library's disk cache, where it would outlive
+ * an unshare, and a new address gets a new view, which cannot be showing the picture before it.
+ */
+export function PictureLayer({ uri, fit, label = '', ...rest }) {
+  if (!uri) return null;
+  return (
+    <Image
+      key={uri}
+      source={{ uri }}
+      accessibilityLabel={label}
+      contentFit={fit}
+      cachePolicy="memory"
+      draggable={false}
+      style={StyleSheet.absoluteFill}
+      {...rest}
+    />
+  );
+}
+
+/** A photo or a video's first frame: its blurred placeholder at once, then its small preview. */
+export function Picture({ postId, item, fit = 'cover' }) {
+  const preview = useMediaSource(postId, item, 'preview');
+  const placeholder = item.placeholder && `data:image/jpeg;base64,${item.placeholder}`;
+  return (
+    <>
+      <PictureLayer uri={placeholder} fit={fit} />
+      <PictureLayer uri={preview.uri} fit={fit} label={`Preview of the ${item.kind}`} />
+    </>
+  );
+}

@@ -1,0 +1,16 @@
+import { useNow } from '../../hooks/useNow.js';
+import { longDate, shortAgo } from '../../utils/time.js';
+import { PersonRow } from '../common/PersonRow.jsx';
+
+/** Who a post is from, when, and through which friend it came. Other props are a ListRow's. */
+export function PostByline({ post, fullDate = false, ...row }) {
+  const when = (fullDate ? longDate : shortAgo)(post.createdAt, useNow());
+  return (
+    <PersonRow
+      user={post.owner}
+      title={post.mine ? 'You' : post.owner.displayName}
+      detail={post.via ? `${when} · through ${post.via.displayName}` : when}
+      {...row}
+    />
+  );
+}

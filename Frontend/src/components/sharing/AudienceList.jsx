@@ -1,0 +1,131 @@
+import { FlashList } from '@shopify/flash-list';
+import X from 'lucide-react-native/icons/x';
+import { useMemo, useState } from 'react';
+import { StyleSheet, View } from 'react-native';
+import { useNow } from '../../hooks/useNow.js';
+import { nameFilter } from '../../services/people/names.js';
+import { colors, radius, space } from '../../utils/theme.js';
+import { shortAgo } from '../../utils/time.js';
+import { AppText } from '../common/AppText.jsx';
+import { IconButton } from '../common/IconButton.jsx';
+import { PersonRow } from '../common/PersonRow.jsx';
+import { SectionLabel } from '../common/SectionLabel.jsx';
+import { FilterInput } from '../common/FilterInput.jsx';
+import { LINKED_DETAIL, LinkToggle } from './LinkToggle.jsx';
+
+const FILTER_FROM = 12;
+
+function detailOf({ removing, pending, screenshotAt, extendToFriends }, now) {
+  if (removing) return { detail: 'Removing…' };
+  if (pending) return { detail: 'Waiting to send' };
+  if (screenshotAt) {
+    return { detail: `Took a screenshot · ${shortAgo(screenshotAt, now)}`, detailTone: 'caution' };
+  }
+  return extendToFriends && LINKED_DETAIL;
+}
+
+/** Rows are drawn one by one, so each carries its share of the card around them. */
+function Row({ row: { person, first, last, heading, editable }, now, actions }) {
+  const { user } = person;
+  const controls = editable && actions && !person.removing && (
+    <>
+      <LinkToggle
+        user={user}
+        linked={person.extendToFriends}
+        onPress={() => actions.switchLink(person)}
+      />
+      <IconButton
+        icon={X}
+        label={`Stop sharing with ${user.displayName}`}
+        onPress={() => actions.unshare(person)}
+      />
+    </>
+  );
+  return (
+    <>
+      {first && heading ? <SectionLabel style={styles.heading}>{heading}</SectionLabel> : null}
+      <PersonRow
+        user={user}
+        {...detailOf(person, now)}
+        right={controls}
+        style={[styles.row, first && styles.first, last && styles.last]}
+      />
+    </>
+  );
+}
+
+const asCard = (people, card) =>
+  people.map((person, at) => ({
+    person,
+    first: at === 0,
+    last: at === people.length - 1,
+    ...card,
+  }));
+
+/** Who can see one's own post and who took a screenshot, under a `header`, and over a `note`. */
+export function AudienceList({ audience, actions, header, note }) {
+  const now = useNow();
+  const [typed, setTyped] = useState('');
+  const { recipients, otherScreenshots } = audience;
+  const many = recipients.length >= FILTER_FROM;
+
+  const rows = useMemo(() => {
+    const matches = nameFilter(typed);
+    const found = ({ user }) => matches(user?.displayName, user?.username);
+    const others = otherScreenshots.map(({ user, at }) => ({ user, screenshotAt: at }));
+    return [
+      ...asCard(recipients.filter(found), { editable: true }),
+      ...asCard(others.filter(found), { heading: 'Other screenshots' }),
+    ];
+  }, [typed, recipients, otherScreenshots]);
+
+  return (
+    <FlashList
+      data={rows}
+      keyExtractor={({ person }) => person.user?.id ?? person.screenshotAt}
+      renderItem={({ item }) => <Row row={item} now={now} actions={actions} />}
+      maintainVisibleContentPosition={{ disabled: true }}
+      keyboardShouldPersistTaps="handled"
+      ListHeaderComponent={
+        <View style={styles.header}>
+          {header}
+          <SectionLabel>
+            Who can see it{many && ` · ${recipients.length.toLocaleString('en-US')}`}
+          </SectionLabel>
+          {many || typed ? (
+            <FilterInput label="Find someone" value={typed} onChangeText={setTyped} />
+          ) : null}
+          {note}
+        </View>
+      }
+      ListEmptyComponent={typed ? <AppText tone="quiet">No one here has that name.</AppText> : null}
+      contentContainerStyle={styles.content}
+    />
+  );
+}
+
+const styles = StyleSheet.create({
+  content: { padding: space.md },
+  header: { gap: 12, paddingBottom: 12 },
+  heading: { paddingTop: space.md, paddingBottom: 12 },
+  row: {
+    paddingLeft: space.md,
+    paddingRight: 12,
+    borderLeftWidth: 1,
+    borderRightWidth: 1,
+    borderColor: colors.hairline,
+    backgroundColor: colors.card,
+  },
+  first: {
+    paddingTop: space.sm,
+    borderTopWidth: 1,
+    borderTopLeftRadius: radius.lg,
+    borderTopRightRadius: radius.lg,
+  },
+  last: {
+    paddingBottom: space.sm,
+    borderBottomWidth: 1,
+    borderBottomLeftRadius: radius.lg,
+    borderBottomRightRadius: radius.lg,
+  },
+});

@@ -1,0 +1,31 @@
+import { useEffect } from 'react';
+
+const TICK_MS = 200;
+const STILL_TICKS = 5;
+
+/**
+ * Makes an expo-audio or expo-video player follow a `usePlayback`, and reports its position back.
+ * `seekTo(player, seconds)` is the one call on which the two differ.
+ */
+export function usePlayerSync(player, { playing, cue, controls }, { ready, seekTo }) {
+  useEffect(() => {
+    if (playing) player.play();
+    else player.pause();
+  }, [player, playing]);
+
+  useEffect(() => {
+    if (cue) seekTo(player, cue.seconds);
+  }, [player, cue, seekTo]);
+
+  useEffect(() => {
+    if (!playing || !ready) return undefined;
+    let stillFor = 0;
+    const timer = setInterval(() => {
+      controls.moved(player.currentTime);
+      // A call or unplugged headphones stop the player for good. A seek stops it for an instant.
+      stillFor = player.playing ? 0 : stillFor + 1;
+      if (stillFor === STILL_TICKS) controls.pause();
+    }, TICK_MS);
+    return () => clearInterval(timer);
+  }, [player, playing, ready, cue, controls]);
+}
