@@ -1,5 +1,9 @@
 /** What a person does on the screens, for phones that have none. */
+import { setMaxListeners } from 'node:events';
 import { HINT_TOPICS } from '@alcove/common/names.js';
+
+// Every call in flight listens to its account's abort signal, and Node 20 takes eleven for a leak.
+setMaxListeners(100);
 
 /** Signs in with a mailed code, and makes the profile if the account has none. */
 export async function signInByMail(session, mailbox, { email, username, displayName }) {

@@ -65,9 +65,9 @@ async function storeItem({ devices, folders }, { bytes, previewBytes, ...fields 
 }
 
 /** Stores samples as a private post, as Save does with a draft. Resolves to the post's id. */
-export async function addSamplePost(account, chosen, { createdAt = new Date() } = {}) {
+export async function addSamplePost(account, chosen, { id, createdAt = new Date() } = {}) {
   const post = {
-    id: account.devices.crypto.uuid(),
+    id: id ?? account.devices.crypto.uuid(),
     createdAt: new Date(createdAt).toISOString(),
     items: await Promise.all(chosen.map((sample, order) => storeItem(account, sample, order))),
   };

@@ -1,13 +1,26 @@
 import assert from 'node:assert/strict';
-import { mkdtemp, rm } from 'node:fs/promises';
+import { mkdtemp, readFile, readdir, rm } from 'node:fs/promises';
 import { tmpdir } from 'node:os';
 import { join } from 'node:path';
-import { HINT_TOPICS } from '@alcove/common/names.js';
 import { createClient, eventually } from '../../Backend/test/support/index.js';
 import { createNodeDevices } from '../../dev/node/devices.js';
+import { signInByMail, syncAll } from '../../dev/node/steps.js';
 import { addSamplePost, samples } from '../../dev/samples/index.js';
 import { createSession } from '../../Frontend/src/services/session.js';
 import { openLine } from './line.js';
+
+/** The files under `folder` whose raw bytes hold `needle`. One that vanishes meanwhile holds nothing. */
+export async function filesHolding(folder, needle) {
+  const unlessGone = (reading) =>
+    reading.catch((error) => (error.code === 'ENOENT' ? [] : Promise.reject(error)));
+  const found = [];
+  for (const entry of await unlessGone(readdir(folder, { withFileTypes: true }))) {
+    const path = join(folder, entry.name);
+    if (entry.isDirectory()) found.push(...(await filesHolding(path, needle)));
+    else if ((await unlessGone(readFile(path))).includes(needle)) found.push(path);
+  }
+  return found;
+}
 
 /**
  * The app without its screens, on a line of its own to `server`. It starts signed out.
@@ -36,17 +49,11 @@ export async function openPhone(server, { prepare } = {}) {
       return phone.session.account;
     },
 
-    /** Signs in by mailed code, and makes the profile if the account has none. */
     async signIn({ email, username, displayName } = phone) {
-      const { session } = phone;
-      await session.requestCode({ email });
-      await session.verify({ email, code: server.mailbox.codeFor(email) });
-      if (!session.account) await session.createProfile({ username, displayName });
-
-      const { id, me, authHeaders, connection } = session.account;
+      await signInByMail(phone.session, server.mailbox, { email, username, displayName });
+      const { id, me, authHeaders } = phone.account;
       const api = createClient(server.url, authHeaders.Authorization.replace('Bearer ', ''));
       Object.assign(phone, { id, email, username, displayName, user: me(), api });
-      await connection.whenOnline();
       await phone.sync();
       return phone;
     },
@@ -66,12 +73,7 @@ export async function openPhone(server, { prepare } = {}) {
       if (value) await eventually(() => phone.session.state().online, 'the phone reconnects');
     },
 
-    /** Sends what is queued, then fetches everything again. */
-    async sync() {
-      const { outbox, sync } = phone.account;
-      await outbox.flush();
-      await Promise.all(HINT_TOPICS.map((topic) => sync.run(topic)));
-    },
+    sync: () => syncAll(phone.account),
 
     /** Saves a private post of `samples` and plain strings, and resolves to its id. */
     capture: (items, options) =>
@@ -110,6 +112,8 @@ export async function openPhone(server, { prepare } = {}) {
     /** What a list would show now, without asking the server. */
     posts: async (list = 'feed', ownerId) =>
       (await phone.account.lists.read({ list, ownerId })).posts,
+
+    filesHolding: (needle) => filesHolding(folder, needle),
 
     async close() {
       await phone.session.stop();

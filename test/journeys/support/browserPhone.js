@@ -56,7 +56,7 @@ export async function openBrowserPhone(browser, world, options = {}) {
     async signIn({ id, email, username, displayName, user, api } = phone) {
       await page.getByRole('textbox', { name: 'Email' }).fill(email);
       await page.getByRole('button', { name: 'Send me a code' }).click();
-      const codeField = page.getByRole('textbox', { name: /code/i });
+      const codeField = page.getByRole('textbox', { name: 'Code' });
       await codeField.waitFor();
       await codeField.fill(world.mailbox.codeFor(email));
       await expect(
