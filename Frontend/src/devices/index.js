@@ -2,7 +2,7 @@ import { crypto } from './crypto.js';
 import { database } from './database.js';
 import { files } from './files.js';
 import { createImages } from './images.js';
-import { sweepLeftovers } from './leftovers.js';
+import { recoverVideo, sweepLeftovers } from './leftovers.js';
 import { lifecycle } from './lifecycle.js';
 import { links } from './links.js';
 import { network } from './network.js';
@@ -23,7 +23,7 @@ export function createPhoneDevices() {
   sweepLeftovers().catch((error) => console.warn('Could not clear old copies.', error.code));
 
   return {
-    camera: { View: Viewfinder },
+    camera: { View: Viewfinder, recover: recoverVideo },
     crypto,
     database,
     files,

@@ -1,4 +1,5 @@
 import { Directory, File, Paths } from 'expo-file-system';
+import { videoMime } from './videos.js';
 
 export const UPLOAD_FOLDER = 'Upload';
 
@@ -15,10 +16,27 @@ const CACHE_FOLDERS = [
 // Anything newer may be a picture that the camera app is about to hand back.
 const KEEP_MS = 24 * 60 * 60 * 1000;
 
+function cachedFiles(name) {
+  const folder = new Directory(Paths.cache, name);
+  return folder.exists ? folder.list().filter((entry) => entry instanceof File) : [];
+}
+
+const newestVideo = () =>
+  cachedFiles('Camera')
+    .filter((file) => ['.mov', '.mp4'].includes(file.extension))
+    .sort((a, b) => b.lastModified - a.lastModified)[0];
+
 /** Deletes the temporary copies that a killed app left in the system's cache. */
 export async function sweepLeftovers() {
-  CACHE_FOLDERS.map((name) => new Directory(Paths.cache, name))
-    .flatMap((folder) => (folder.exists ? folder.list() : []))
-    .filter((entry) => entry instanceof File && entry.lastModified < Date.now() - KEEP_MS)
+  const recoverable = newestVideo();
+  CACHE_FOLDERS.flatMap(cachedFiles)
+    .filter((file) => file.lastModified < Date.now() - KEEP_MS)
+    .filter((file) => file.uri !== recoverable?.uri)
     .forEach((file) => file.delete());
+}
+
+/** The video that was being filmed at or after `sinceMs` when a kill or a fault cut it off. */
+export async function recoverVideo(sinceMs) {
+  const video = newestVideo();
+  return video?.lastModified >= sinceMs ? { uri: video.uri, mime: videoMime(video.uri) } : null;
 }

@@ -34,7 +34,7 @@ function takeLinkFromAddress() {
 export function createBrowserDevices() {
   const files = createFiles();
   return {
-    camera: { View: BrowserViewfinder },
+    camera: { View: BrowserViewfinder, recover: recorder.recover },
     crypto,
     database: createDatabase(),
     files,
