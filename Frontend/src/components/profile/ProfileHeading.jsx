@@ -1,0 +1,39 @@
+import Star from 'lucide-react-native/icons/star';
+import { StyleSheet, View } from 'react-native';
+import { nameOf } from '../../services/people/names.js';
+import { space } from '../../utils/theme.js';
+import { AppText } from '../common/AppText.jsx';
+import { Avatar } from '../common/Avatar.jsx';
+import { Tag } from '../common/Tag.jsx';
+
+const founderLabel = (number) =>
+  number ? `Founder #${number.toLocaleString('en-US')}` : 'Founder';
+
+/** A person, large: picture, names and founder tag. children: further tags. */
+export function ProfileHeading({ user, children }) {
+  return (
+    <View style={styles.heading}>
+      <Avatar user={user} size={84} style={styles.avatar} />
+      <AppText role="heading" variant="title" align="center">
+        {nameOf(user)}
+      </AppText>
+      {user.displayName ? (
+        <AppText variant="small" tone="quiet" align="center" selectable>
+          {`@${user.username}`}
+        </AppText>
+      ) : null}
+      <View style={styles.tags}>
+        {user.isFounder ? (
+          <Tag icon={Star} tone="founder" label={founderLabel(user.founderNumber)} />
+        ) : null}
+        {children}
+      </View>
+    </View>
+  );
+}
+
+const styles = StyleSheet.create({
+  heading: { gap: 5 },
+  avatar: { alignSelf: 'center', marginBottom: 2 },
+  tags: { flexDirection: 'row', flexWrap: 'wrap', justifyContent: 'center', gap: space.sm },
+});
