@@ -1,5 +1,5 @@
 import { readPostText } from '@alcove/common/text.js';
-import { AppError } from '../errors.js';
+import { AppError, asAppError } from '../errors.js';
 import { createEntries, isShown } from './entries.js';
 import { createIntake } from './intake.js';
 import { createPicking } from './picking.js';
@@ -56,7 +56,12 @@ export function createDrafts(account) {
       items: shown.map(toPostItem),
     };
     const ids = finished.map((entry) => entry.id);
-    await entries.handOver(ids, (tx) => account.posts.addPrivate(tx, post));
+    try {
+      await entries.handOver(ids, (tx) => account.posts.addPrivate(tx, post));
+    } catch (cause) {
+      const { code, message, kind } = asAppError(cause);
+      throw new AppError(code, `${message} Your draft is kept.`, { kind, cause });
+    }
     for (const id of ids) closedTexts.add(id);
     return post.id;
   }

@@ -1,6 +1,7 @@
 import pLimit from 'p-limit';
 import { asAppError } from '../errors.js';
-import { createItemMaker, fileNamesFor } from './makeItem.js';
+import { fileNamesFor } from './fileNames.js';
+import { createItemMaker } from './makeItem.js';
 import { Refusal } from './refusals.js';
 
 /**

@@ -3,6 +3,7 @@
  * are named after the entry alone, so a run that a kill cut short is finished by running again.
  */
 import { LIMITS } from '@alcove/common/limits.js';
+import { fileOf, previewNameOf } from './fileNames.js';
 import { openBoxes, statedSeconds } from './mp4/boxes.js';
 import { scrubMovie } from './mp4/scrub.js';
 import { unreadable, videoTooLarge, videoTooLong } from './refusals.js';
@@ -13,26 +14,6 @@ const PLACEHOLDER = { maxEdge: 24, quality: 0.5, base64: true };
 const PLACEHOLDER_CHARS = 3000;
 /** Camera apps stop a moment after the limit that they were given. */
 const VIDEO_SLACK_SECONDS = 1;
-
-const EXTENSIONS = {
-  photo: { 'image/jpeg': 'jpg' },
-  video: { 'video/mp4': 'mp4', 'video/quicktime': 'mov', 'video/webm': 'webm' },
-  voice: { 'audio/mp4': 'm4a', 'audio/aac': 'aac', 'audio/webm': 'webm' },
-};
-
-function fileOf({ id, kind, source }) {
-  const known = EXTENSIONS[kind];
-  const mime = known[source.mime] ? source.mime : Object.keys(known)[0];
-  return { mime, file: `${id}.${known[mime]}` };
-}
-
-const previewNameOf = (entry) => `${entry.id}-preview.jpg`;
-
-/** Every file that an entry may have, however far its storing got. */
-export const fileNamesFor = (entry) => {
-  if (entry.kind === 'text' || entry.state === 'open') return [];
-  return [entry.item?.file ?? fileOf(entry).file, previewNameOf(entry)];
-};
 
 export function createItemMaker({ devices, folders }) {
   const { files } = devices;
@@ -91,22 +72,24 @@ export function createItemMaker({ devices, folders }) {
     return { file, mime, ...stored, ...previews };
   }
 
-  async function scrubAndMeasure(path) {
+  async function scrubAndMeasure(path, origin) {
     try {
       const boxes = await openBoxes(files, path);
       await scrubMovie(boxes);
       return await statedSeconds(boxes);
     } catch (error) {
-      // A box that is missing or runs short: the file is damaged, and might still hold a location.
-      const isDamage = error instanceof RangeError || error instanceof TypeError;
-      throw isDamage ? unreadable('video', error) : error;
+      // These two mean a box that is missing or runs short.
+      if (!(error instanceof RangeError || error instanceof TypeError)) throw error;
+      // Alcove's own camera is never told where it is. Another app's file might still say.
+      if (origin === 'camera') return null;
+      throw unreadable('video', error);
     }
   }
 
   async function video(entry) {
     const stored = await moveRecordingIn(entry);
     if (stored.size > LIMITS.fileBytes) throw videoTooLarge(stored.size);
-    const stated = await scrubAndMeasure(pathOf(stored.file));
+    const stated = await scrubAndMeasure(pathOf(stored.file), entry.origin);
 
     const uri = await files.uri(pathOf(stored.file), stored.mime);
     const [inspection] = await Promise.allSettled([devices.videos.inspect(uri)]);
@@ -125,8 +108,9 @@ export function createItemMaker({ devices, folders }) {
   async function voice(entry) {
     const stored = await moveRecordingIn(entry);
     if (!stored.size) throw unreadable('recording');
-    const { durationSec, waveform = [] } = entry.source;
-    return { ...stored, durationSec, waveform };
+    const { durationSec = 0, waveform = [] } = entry.source;
+    const stated = await statedSeconds(await openBoxes(files, pathOf(stored.file)));
+    return { ...stored, durationSec: stated ?? durationSec, waveform };
   }
 
   return (entry) => ({ photo, video, voice })[entry.kind](entry);

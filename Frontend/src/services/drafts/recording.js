@@ -53,7 +53,11 @@ export function createRecording(account, entries, intake) {
     const note = () =>
       microphone?.uri &&
       entries.update(take.id, {
-        source: { uri: microphone.uri, waveform: toWaveform(take.levels) },
+        source: {
+          uri: microphone.uri,
+          durationSec: take.seconds,
+          waveform: toWaveform(take.levels),
+        },
       });
 
     microphone = await devices.recorder.start({

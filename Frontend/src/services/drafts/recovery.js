@@ -1,3 +1,5 @@
+import { possibleFiles } from './fileNames.js';
+
 const FINDERS = {
   picker: ({ picker }) => picker.recover(),
 
@@ -15,6 +17,14 @@ export async function salvage(devices, entry) {
   return (search.value ?? []).filter(Boolean);
 }
 
+/** On a full disk a recording can be moved in although the draft could not be told that it ended. */
+async function alreadyMoved({ devices, folders }, entry) {
+  for (const { file, mime } of possibleFiles(entry)) {
+    if (await devices.files.size(`${folders.media}/${file}`)) return [{ ...entry.source, mime }];
+  }
+  return null;
+}
+
 /** Finishes whatever was under way when the app was last killed. */
 export async function recoverDraft(account, entries, intake) {
   await entries.ready();
@@ -22,7 +32,7 @@ export async function recoverDraft(account, entries, intake) {
   const stores = [intake.resume()];
 
   for (const entry of unfinished) {
-    const sources = await salvage(account.devices, entry);
+    const sources = (await alreadyMoved(account, entry)) ?? (await salvage(account.devices, entry));
     stores.push(intake.fill(entry, sources).then(() => report(entry, sources)));
   }
   await Promise.all(stores);

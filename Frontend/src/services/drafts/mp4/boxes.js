@@ -24,9 +24,8 @@ export async function openBoxes(files, path) {
     const isLong = head.getUint32(0) === 1 && head.byteLength === 16;
     const body = start + (isLong ? 16 : 8);
     const end = start + ((isLong ? uint64(head, 8) : head.getUint32(0)) || limit - start);
-    // Only the samples of a recording that was cut off may claim more room than there is.
-    if (end < body || (end > limit && type !== 'mdat')) return null;
-    return { type, start, body, end: Math.min(end, limit) };
+    // The last box of a file that was cut off claims more room than there is.
+    return end < body ? null : { type, start, body, end: Math.min(end, limit), isCut: end > limit };
   }
 
   async function children(parent, type) {

@@ -32,7 +32,8 @@ async function blankDataTracks(boxes, movie) {
     const handler = await boxes.contents(await boxes.find(track, 'mdia', 'hdlr'), 12);
     if (PLAYED_TRACKS.includes(fourLetters(handler, 8))) continue;
     for (const [from, to] of await sampleRanges(boxes, track)) {
-      if (sampleBoxes.some((box) => from >= box.body && to <= box.end)) await boxes.zero(from, to);
+      const holder = sampleBoxes.find((box) => from >= box.body && from < box.end);
+      if (holder) await boxes.zero(from, Math.min(to, holder.end));
     }
     // Fragments name their tracks, so there an emptied track has to stay declared.
     if (!isFragmented) await boxes.blank(track);
@@ -46,6 +47,8 @@ async function blankDataTracks(boxes, movie) {
 export async function scrubMovie(boxes) {
   const movie = await boxes.find(boxes.root, 'moov');
   if (!movie) return;
+  // Half a header hides tracks, whose samples then cannot be found.
+  if (movie.isCut) throw new RangeError('The movie’s header is cut short.');
   await blankDataTracks(boxes, movie);
   await blankUnneeded(boxes, boxes.root, NEEDED.file);
 }
