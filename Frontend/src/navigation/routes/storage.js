@@ -1,1 +1,3 @@
-export default [];
+import { StorageScreen } from '../../screens/storage/StorageScreen.jsx';
+
+export default [{ name: 'Storage', component: StorageScreen }];

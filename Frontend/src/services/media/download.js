@@ -1,9 +1,8 @@
-import { plainSize } from '@alcove/common/plainSize.js';
 import { PIECE_BYTES, SEALED_PIECE_BYTES } from '@alcove/common/sealedFormat.js';
 import { offlineError } from '../errors.js';
 import { mediaUrl, overLink } from './link.js';
 import { LARGEST_PART_PIECES } from './pace.js';
-import { createSealer, damagedError } from './sealing.js';
+import { createSealer, damagedError, plainSize } from './sealing.js';
 
 /** A phone's fetch buffers all that arrives, however slowly it is read, so each request is bounded. */
 const RANGE_BYTES = LARGEST_PART_PIECES * SEALED_PIECE_BYTES;

@@ -1,8 +1,19 @@
-import { pieceLabel } from '@alcove/common/sealedFormat.js';
+import {
+  SEALED_PIECE_BYTES,
+  SEAL_OVERHEAD,
+  pieceLabel,
+  sealedSize,
+} from '@alcove/common/sealedFormat.js';
 import { AppError } from '../errors.js';
 
 export const damagedError = (cause) =>
   new AppError('damaged', 'This file is damaged and can’t be opened.', { kind: 'refused', cause });
+
+/** The reverse of `sealedSize`, or null for a length that no sealed file has. */
+export function plainSize(sealedBytes) {
+  const plainBytes = sealedBytes - Math.ceil(sealedBytes / SEALED_PIECE_BYTES) * SEAL_OVERHEAD;
+  return plainBytes >= 0 && sealedSize(plainBytes) === sealedBytes ? plainBytes : null;
+}
 
 /** Seals and opens the pieces of one file of a post. docs/formats.md describes the format. */
 export async function createSealer(crypto, { postId, key }, mediaKey) {
