@@ -6,7 +6,7 @@ import UserRoundMinus from 'lucide-react-native/icons/user-round-minus';
 import { useStore } from 'react-redux';
 import { QUESTIONS, closeLinksQuestion } from '../components/profile/questions.js';
 import { useDialogs } from '../context/DialogsContext.js';
-import { nameOf } from '../services/people/names.js';
+import { nameOf } from '../utils/names.js';
 import {
   useBlockMutation,
   useMuteMutation,

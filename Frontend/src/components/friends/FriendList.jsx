@@ -1,6 +1,6 @@
 import { useDeferredValue, useMemo, useState } from 'react';
 import { StyleSheet } from 'react-native';
-import { nameFilter } from '../../services/people/names.js';
+import { nameFilter } from '../../utils/names.js';
 import { space } from '../../utils/theme.js';
 import { EmptyState } from '../common/EmptyState.jsx';
 import { FilterInput } from '../common/FilterInput.jsx';

@@ -1,7 +1,7 @@
 import { useNavigation } from '@react-navigation/native';
 import Link from 'lucide-react-native/icons/link';
 import { StyleSheet } from 'react-native';
-import { nameOf } from '../../services/people/names.js';
+import { nameOf } from '../../utils/names.js';
 import { useCancelRequestMutation } from '../../store/slices/people.js';
 import { space } from '../../utils/theme.js';
 import { shortAgo } from '../../utils/time.js';

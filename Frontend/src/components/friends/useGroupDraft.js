@@ -1,6 +1,5 @@
 import { readGroupName } from '@alcove/common/text.js';
 import { useCallback, useMemo, useState } from 'react';
-import { changeMembers } from '../../services/groups/edits.js';
 import { useCreateGroupMutation, useUpdateGroupMutation } from '../../store/slices/groups.js';
 
 const NEW_GROUP = { name: '', memberIds: [] };
@@ -19,11 +18,11 @@ export function useGroupDraft(group = NEW_GROUP) {
   const { add, remove, members } = useMemo(() => {
     const before = new Set(group.memberIds);
     const changed = Object.keys(ticks).filter((id) => ticks[id] !== before.has(id));
-    const edit = {
+    return {
       add: changed.filter((id) => ticks[id]),
       remove: changed.filter((id) => !ticks[id]),
+      members: new Set([...before, ...changed].filter((id) => ticks[id] ?? true)),
     };
-    return { ...edit, members: new Set(changeMembers(group.memberIds, edit)) };
   }, [group.memberIds, ticks]);
 
   const name = typed ?? group.name;

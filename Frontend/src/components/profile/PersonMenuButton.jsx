@@ -1,7 +1,7 @@
 import Ellipsis from 'lucide-react-native/icons/ellipsis';
 import { useDialogs } from '../../context/DialogsContext.js';
 import { usePersonActions } from '../../hooks/usePersonActions.js';
-import { nameOf } from '../../services/people/names.js';
+import { nameOf } from '../../utils/names.js';
 import { IconButton } from '../common/IconButton.jsx';
 
 /** Opens the menu of what can be done about a person. */

@@ -1,6 +1,6 @@
 import Star from 'lucide-react-native/icons/star';
 import { StyleSheet, View } from 'react-native';
-import { nameOf } from '../../services/people/names.js';
+import { nameOf } from '../../utils/names.js';
 import { space } from '../../utils/theme.js';
 import { AppText } from '../common/AppText.jsx';
 import { Avatar } from '../common/Avatar.jsx';

@@ -1,7 +1,7 @@
 import { AppError, ignoreMissing } from '../errors.js';
 import { FRIENDSHIP_EDITS } from './friendshipEdits.js';
 import { ACCEPT, CANCEL, DECLINE, UNFRIEND, WORDING } from './kinds.js';
-import { byName, nameOf } from './names.js';
+import { byName, nameOf } from '../../utils/names.js';
 import { createRequests } from './requests.js';
 import { createSnapshot } from './snapshot.js';
 

@@ -52,8 +52,11 @@ export function createPeople(account) {
       return { muted, blocked, unfriended: leaving.map(({ payload }) => payload.userId) };
     },
 
-    describeWaiting: async () =>
-      (await outbox.pending(ROWLESS)).map(({ kind, payload }) => WORDING[kind](payload)),
+    /** Names the queued writes about one person, or about anyone. */
+    describeWaiting: async (userId) =>
+      (await outbox.pending(ROWLESS))
+        .filter(({ payload }) => !userId || payload.userId === userId)
+        .map(({ kind, payload }) => WORDING[kind](payload)),
 
     start: () => snapshots.forEach((snapshot) => snapshot.start()),
 

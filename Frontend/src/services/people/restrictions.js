@@ -1,6 +1,6 @@
 import { AppError } from '../errors.js';
 import { BLOCK, MUTE, UNBLOCK, UNMUTE, WORDING } from './kinds.js';
-import { nameOf } from './names.js';
+import { nameOf } from '../../utils/names.js';
 import { createSnapshot } from './snapshot.js';
 
 const without = (entries, { userId }) => entries.filter((entry) => entry.userId !== userId);
