@@ -1,11 +1,8 @@
 import fs from 'node:fs';
+import { silentAac } from '../../../../test/support/aac.js';
 import { isIos, pathOf, phone } from '../phone.js';
 
 const { SharedObject } = globalThis.expo;
-
-// One ADTS frame: 1,024 samples of mono AAC silence at 44.1 kHz.
-const FRAME = Buffer.from('fff15040017ffc01182007', 'hex');
-const FRAMES_PER_SECOND = 44100 / 1024;
 
 class AudioRecorder extends SharedObject {
   isRecording = false;
@@ -36,8 +33,7 @@ class AudioRecorder extends SharedObject {
   }
 
   hear(seconds) {
-    const frames = Math.round(seconds * FRAMES_PER_SECOND);
-    fs.appendFileSync(pathOf(this.uri), Buffer.alloc(frames * FRAME.length, FRAME));
+    fs.appendFileSync(pathOf(this.uri), silentAac(seconds));
     this.durationMillis += seconds * 1000;
   }
   takeCall() {
