@@ -72,10 +72,13 @@ export async function openAccount({ id, token, user, apiUrl, devices, onNotice, 
     async close({ forget = false } = {}) {
       lifetime.abort();
       if (!forget) return db.close();
-      await devices.files.remove(folders.cache);
-      await db.close(async (tx) => {
-        for (const area of areas) await area.forgetReceived?.(tx);
-      });
+      try {
+        await db.close(async (tx) => {
+          for (const area of areas) await area.forgetReceived?.(tx);
+        });
+      } finally {
+        await devices.files.remove(folders.cache);
+      }
     },
   };
 

@@ -9,6 +9,8 @@ export const bearer = (token) => ({ Authorization: `Bearer ${token}` });
 /** An HTTP client whose calls resolve to the reply's body and reject with an AppError. */
 export function createApi({ apiUrl, headers, signal, failure = replyError }) {
   const api = axios.create({ baseURL: apiUrl + API_PREFIX, timeout: TIMEOUT_MS, headers, signal });
+  // A call's own signal replaces the client's, which must still stop a closed account from sending.
+  api.interceptors.request.use((call) => (signal?.aborted ? { ...call, signal } : call));
   api.interceptors.response.use(
     (response) => response.data,
     (error) => {
