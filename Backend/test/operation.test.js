@@ -5,6 +5,7 @@ import { once } from 'node:events';
 import { describe, test } from 'node:test';
 import { fileURLToPath } from 'node:url';
 import { readSettings } from '../src/core/settings.js';
+import { createServer } from '../src/server.js';
 import {
   assertRefused,
   createClient,
@@ -113,6 +114,18 @@ describe('operation', () => {
     assert.deepEqual(await socket.next('sync.hint', (hint) => !isFullHint(hint)), {
       topics: ['posts'],
     });
+  });
+
+  test('a command with no port still reaches phones', async () => {
+    const ann = await server.member();
+    const socket = await ann.connect();
+    const command = createServer({
+      settings: readSettings({ ...server.env, LOG_LEVEL: 'silent' }),
+    });
+    const { db, events } = await command.open();
+    events.disconnect(db, [ann.id]);
+    await command.close();
+    await eventually(() => !socket.connected);
   });
 
   test('processes that start together on an empty database all come up', async () => {

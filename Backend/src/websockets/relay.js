@@ -23,6 +23,8 @@ export function createRelay(io, { settings, vault, log }, { onDelivery, onGap })
   let timer;
 
   async function connectListener() {
+    // After a failure the adapter tries again for ever, which would keep a closed server alive.
+    if (pool.ending) return new Promise(() => {});
     const client = await pool.connect();
     // The adapter reconnects by itself, but never hands a dead connection back.
     client.once('end', () => {

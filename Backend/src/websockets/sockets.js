@@ -76,7 +76,8 @@ export async function createSockets(context) {
 
     async close() {
       await relay.drain();
-      await io.close();
+      // Socket.IO cannot close a server that was never attached, as in a command.
+      await (io.engine ? io : io.sockets.adapter).close();
       await relay.close();
     },
   };
