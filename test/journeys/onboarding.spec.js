@@ -62,6 +62,7 @@ test('Empty first use', async ({ open, world }) => {
 
   await expect(page.getByText(EMPTY_FEED)).toBeVisible();
   await expect(page.getByRole('button', { name: 'New post' })).toBeVisible();
+  expect(await page.getByRole('status').allTextContents(), 'toasts').toEqual([]);
   expect(await app.query('SELECT id FROM posts')).toEqual([]);
   expect(await namesake.api.ok.get(`/users/lookup?username=${sam.username}`)).toMatchObject({
     displayName: 'Sam Rivera',
