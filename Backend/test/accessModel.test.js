@@ -125,6 +125,12 @@ async function assertAgrees(model, member) {
   }
 }
 
+/** Reads hide a save that should be gone, so only the table shows one that could come back. */
+async function assertNoStraySaves(model, { db }) {
+  const stored = await db.run('SELECT FROM saves WHERE post_id = ANY($1)', [idsOf(model.posts)]);
+  assert.equal(stored, model.posts.flatMap(({ savers }) => [...savers]).length);
+}
+
 test('after any steps, every member sees exactly what the model says', async (t) => {
   const server = await serverFor(t);
   let savedByHop = 0;
@@ -139,6 +145,7 @@ test('after any steps, every member sees exactly what the model says', async (t)
       await STEPS[name]({ model, one, other, post, owner, flag });
       model.dropLostSaves();
       await Promise.all(members.map((member) => assertAgrees(model, member)));
+      await assertNoStraySaves(model, server.context);
       if (post?.savers.has(one.id) && model.via(one.id, post)) savedByHop += 1;
     }
   }

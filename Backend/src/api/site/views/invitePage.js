@@ -11,9 +11,9 @@ export const CONTENT_POLICY = [
   `frame-ancestors 'none'`,
 ].join('; ');
 
-const MARK = `<svg width="64" height="72" viewBox="0 0 64 72" role="img" aria-label="Alcove">
-  <path d="M8 68V30a24 24 0 0 1 48 0v38" fill="none" stroke="#eaeaf0" stroke-width="4" stroke-linecap="round"/>
-  <circle cx="32" cy="48" r="9" fill="currentColor"/>
+const MARK = `<svg width="56" height="64" viewBox="0 0 56 64" role="img" aria-label="Alcove">
+  <path d="M4 61V28a24 24 0 0 1 48 0v33" fill="none" stroke="#eaeaf0" stroke-width="5" stroke-linecap="round"/>
+  <circle cx="28" cy="44" r="9" fill="currentColor"/>
 </svg>`;
 
 const storeLink = (url, label) =>
