@@ -1,6 +1,6 @@
 import { StartupError } from '../Backend/src/core/errors.js';
+import { codeIn, startMailbox } from '../Backend/test/support/mailbox.js';
 import { prepareDatabase } from './database.js';
-import { codeIn, startMailbox } from './mailbox.js';
 import { readOptions, requireFreePorts } from './options.js';
 import { startPreview } from './preview.js';
 import { seed } from './seed/index.js';
