@@ -128,6 +128,8 @@ export default defineConfig([
       'import/no-duplicates': 'error',
       // It objects to `axios.create`, which is how axios is meant to be called.
       'import/no-named-as-default-member': 'off',
+      // It cannot see the members of Expo's native modules.
+      'import/namespace': 'off',
       'import/no-restricted-paths': [
         'error',
         { basePath: import.meta.dirname, zones: IMPORT_DIRECTIONS },
