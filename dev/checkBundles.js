@@ -41,11 +41,13 @@ async function check(platform, file) {
     .map((fault) => `The ${platform} bundle ${fault}.`);
 }
 
-const folder = await fs.mkdtemp(join(tmpdir(), 'alcove-bundles-'));
+const scratch = await fs.mkdtemp(join(tmpdir(), 'alcove-bundles-'));
+const folder = join(scratch, 'export');
 try {
   const args = [...PLATFORMS.flatMap((platform) => ['--platform', platform]), '--source-maps'];
   if (!HAS_BYTECODE) args.push('--no-bytecode');
-  await exportApp(SHIPPED_APP, folder, args, { EXPO_PUBLIC_API_URL: API_URL });
+  // Metro caches code with the address inlined, in TMPDIR. A real build must never reuse this one's.
+  await exportApp(SHIPPED_APP, folder, args, { EXPO_PUBLIC_API_URL: API_URL, TMPDIR: scratch });
 
   const { fileMetadata } = JSON.parse(await fs.readFile(join(folder, 'metadata.json'), 'utf8'));
   for (const platform of PLATFORMS) {
@@ -55,5 +57,5 @@ try {
     }
   }
 } finally {
-  await fs.rm(folder, { recursive: true, force: true });
+  await fs.rm(scratch, { recursive: true, force: true });
 }

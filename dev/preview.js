@@ -1,9 +1,13 @@
 import { once } from 'node:events';
+import { createInterface } from 'node:readline';
 import { setTimeout as sleep } from 'node:timers/promises';
 import { StartupError } from '../Backend/src/core/errors.js';
 import { DEV_APP, spawnExpo } from './expo.js';
 
 const STOP_GRACE_MS = 3000;
+/** What Expo prints at every page load, which would bury the sign-in codes. */
+const ROUTINE =
+  /Web Bundled|React DevTools|Running application|"rootTag"|Development-level|Performance optimi/;
 
 /** Expo's development server. Its output is held back until `showOutput`, or until it fails. */
 export function startPreview({ appPort, lanAddress, localApiUrl, publicApiUrl }) {
@@ -17,13 +21,18 @@ export function startPreview({ appPort, lanAddress, localApiUrl, publicApiUrl })
     },
   );
   const exited = once(expo, 'exit');
+  // A crash of the server must not leave Expo holding its port.
+  process.once('exit', () => expo.kill());
   const isRunning = () => expo.exitCode === null && expo.signalCode === null;
 
   let held = [];
   for (const stream of [expo.stdout, expo.stderr]) {
-    stream.on('data', (text) => (held ? held.push(text) : process.stdout.write(text)));
+    createInterface(stream).on('line', (line) => {
+      if (held) held.push(line);
+      else if (!ROUTINE.test(line)) console.log(line);
+    });
   }
-  const printHeld = () => held?.splice(0).forEach((text) => process.stderr.write(text));
+  const printHeld = () => held?.splice(0).forEach((line) => console.error(line));
 
   async function fetchPage(url) {
     while (isRunning()) {
@@ -35,10 +44,8 @@ export function startPreview({ appPort, lanAddress, localApiUrl, publicApiUrl })
 
   async function ended() {
     await exited;
-    // Ctrl-C reaches Expo too, and may end it before this process has heard of it.
-    await sleep(100);
-    if (!expo.killed && expo.exitCode) printHeld();
-    throw new StartupError('Expo has stopped: see its output above.');
+    if (expo.exitCode) printHeld();
+    throw new StartupError('Expo has stopped: mend any fault that it printed, and start again.');
   }
 
   return {
