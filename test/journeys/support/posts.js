@@ -83,7 +83,7 @@ export const watchPlayers = (page) =>
   });
 
 /** What the browser is playing now, whatever the buttons say: `[{kind, seconds}]`. */
-export const playing = ({ page }) =>
+const playing = ({ page }) =>
   page.evaluate(() =>
     [...globalThis.startedPlayers]
       .filter((player) => !player.paused && player.currentTime > 0)
@@ -111,4 +111,19 @@ export async function onlyPost(phone) {
   const rows = await phone.query('SELECT server_id AS serverId, state, key, items FROM posts');
   expect(rows).toHaveLength(1);
   return { ...rows[0], items: JSON.parse(rows[0].items) };
+}
+
+/** The tag on the one post of the member's own that is showing. */
+export const expectState = ({ page }, label) =>
+  expect(page.getByText(label, { exact: true }).filter({ visible: true })).toBeVisible();
+
+/** Checks the feed's cards from top to bottom. Cards are reused, so the page's own order differs. */
+export async function expectCards({ page }, ...texts) {
+  const inOrder = (cards) =>
+    cards
+      .sort((a, b) => a.getBoundingClientRect().y - b.getBoundingClientRect().y)
+      .map(({ textContent }) => textContent);
+  await expect
+    .poll(() => page.getByRole('article').evaluateAll(inOrder))
+    .toEqual(texts.map((text) => expect.stringContaining(text)));
 }

@@ -4,51 +4,49 @@ import { Button } from '../common/Button.jsx';
 import { Tappable } from '../common/Tappable.jsx';
 import { ItemPager } from '../posts/ItemPager.jsx';
 import { ItemPreview } from '../posts/ItemPreview.jsx';
-import { describeItem, frameRatio } from '../posts/postFacts.js';
+import { describeItem, frameRatio, splitItems } from '../posts/postFacts.js';
 import { TextPanel } from '../posts/TextPanel.jsx';
 import { VoicePlayer } from '../posts/VoicePlayer.jsx';
 
 const MAX_CLIPS = 2;
 const MAX_LINES = 8;
 
-/** A single item needs no pager, and its height is known without measuring anything. */
 function Visuals({ postId, items, onOpen }) {
   const ratio = frameRatio(items, 3 / 2);
-  const page = (item, style, content = <ItemPreview postId={postId} item={item} size="card" />) => (
-    <Tappable label={describeItem(item)} onPress={onOpen} style={style}>
-      {content}
+  const opens = (item) => ({
+    label: describeItem(item),
+    onPress: () => onOpen(items.indexOf(item)),
+  });
+  const preview = (item, style) => (
+    <Tappable {...opens(item)} style={style}>
+      <ItemPreview postId={postId} item={item} size="card" />
     </Tappable>
   );
 
   if (items.length > 1) {
-    return (
-      <ItemPager
-        key={postId}
-        items={items}
-        ratio={ratio}
-        renderItem={(item) => page(item, StyleSheet.absoluteFill)}
-      />
-    );
+    const renderItem = (item) => preview(item, StyleSheet.absoluteFill);
+    return <ItemPager key={postId} items={items} ratio={ratio} renderItem={renderItem} />;
   }
+
+  // A single item needs no pager, and so is laid out without measuring anything first.
   const [item] = items;
-  if (item.kind !== 'text') return page(item, [styles.alone, { aspectRatio: ratio }]);
-  return page(
-    item,
-    styles.alone,
-    <TextPanel
-      text={item.text}
-      bgColor={item.bgColor}
-      size="card"
-      maxLines={MAX_LINES}
-      style={styles.words}
-    />,
+  if (item.kind !== 'text') return preview(item, [styles.alone, { aspectRatio: ratio }]);
+  return (
+    <Tappable {...opens(item)} style={styles.alone}>
+      <TextPanel
+        text={item.text}
+        bgColor={item.bgColor}
+        size="card"
+        maxLines={MAX_LINES}
+        style={styles.words}
+      />
+    </Tappable>
   );
 }
 
-/** What a card shows of its post: words and pictures to page through, and voice clips beneath. */
+/** What a card shows of its post. `onOpen(page)` opens Post Detail at that page. */
 export function CardItems({ post, onScreen, onOpen }) {
-  const visuals = post.items.filter((item) => item.kind !== 'voice');
-  const clips = post.items.filter((item) => item.kind === 'voice');
+  const { visuals, clips } = splitItems(post.items);
   return (
     <>
       {visuals.length > 0 && <Visuals postId={post.id} items={visuals} onOpen={onOpen} />}
@@ -60,7 +58,7 @@ export function CardItems({ post, onScreen, onOpen }) {
           small
           variant="ghost"
           label={`Hear all ${clips.length} voice clips`}
-          onPress={onOpen}
+          onPress={() => onOpen(0)}
         />
       )}
     </>

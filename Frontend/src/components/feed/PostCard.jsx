@@ -33,7 +33,8 @@ function SaveToggle({ post }) {
 
 export const PostCard = memo(function PostCard({ post, onScreen }) {
   const navigation = useNavigation();
-  const open = () => navigation.navigate('PostDetail', { postId: post.id });
+  const openAt = (page) => navigation.navigate('PostDetail', { postId: post.id, page });
+  const open = () => openAt(0);
 
   return (
     <Card role="article" aria-label={describePost(post)} accent={post.mine} style={styles.card}>
@@ -47,7 +48,7 @@ export const PostCard = memo(function PostCard({ post, onScreen }) {
       {post.unreadable ? (
         <Unreadable />
       ) : (
-        <CardItems post={post} onScreen={onScreen} onOpen={open} />
+        <CardItems post={post} onScreen={onScreen} onOpen={openAt} />
       )}
       <SendStatus post={post} />
       {post.screenshotUnseen && (

@@ -1,4 +1,4 @@
-import { useRef, useState } from 'react';
+import { useEffect, useEffectEvent, useRef, useState } from 'react';
 import { ScrollView, StyleSheet, View } from 'react-native';
 import { useReducedMotion } from 'react-native-reanimated';
 import { colors, radius } from '../../utils/theme.js';
@@ -6,13 +6,18 @@ import { PagerDots } from './PagerDots.jsx';
 
 /**
  * A post's items side by side in a frame of the given `ratio`, which a page may make taller.
- * Only the open page and its neighbours are drawn, by `renderItem(item, index, isOpen)`.
+ * Only the open page and its neighbours are drawn, by `renderItem(item, isOpen)`.
  */
-export function ItemPager({ items, ratio, renderItem }) {
+export function ItemPager({ items, ratio, firstIndex = 0, renderItem }) {
   const scroller = useRef(null);
   const animated = !useReducedMotion();
   const [width, setWidth] = useState(0);
-  const [index, setIndex] = useState(0);
+  const [index, setIndex] = useState(firstIndex);
+
+  const align = useEffectEvent(() =>
+    scroller.current?.scrollTo({ x: index * width, animated: false }),
+  );
+  useEffect(() => void align(), [width]);
 
   function measure({ nativeEvent }) {
     // A screen that is covered by another measures as nothing.
@@ -31,7 +36,7 @@ export function ItemPager({ items, ratio, renderItem }) {
       inert={page !== index}
       style={{ width, minHeight: width / ratio }}
     >
-      {Math.abs(page - index) <= 1 && renderItem(item, page, page === index)}
+      {Math.abs(page - index) <= 1 && renderItem(item, page === index)}
     </View>
   ));
 
@@ -43,6 +48,7 @@ export function ItemPager({ items, ratio, renderItem }) {
             ref={scroller}
             horizontal
             pagingEnabled
+            contentOffset={{ x: firstIndex * width, y: 0 }}
             alwaysBounceHorizontal={false}
             showsHorizontalScrollIndicator={false}
             scrollEventThrottle={32}

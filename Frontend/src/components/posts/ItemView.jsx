@@ -17,14 +17,14 @@ function TextItem({ item, textOverflow, children }) {
   );
 }
 
-function PhotoItem({ postId, item, active, fit, children }) {
+function PhotoItem({ postId, item, active, children }) {
   const full = useMediaSource(postId, item, 'full', { enabled: active });
   return (
     <>
-      <Picture postId={postId} item={item} fit={fit} />
+      <Picture postId={postId} item={item} fit="contain" />
       <PictureLayer
         uri={full.uri}
-        fit={fit}
+        fit="contain"
         accessible
         label="Photo"
         cachePolicy="none"
@@ -58,17 +58,10 @@ const VIEWS = { text: TextItem, photo: PhotoItem, video: VideoPlayer, voice: Voi
  * Fills its parent with one item at full quality, and plays it. Only an `active` item loads or
  * plays. `children` lie over the item and under its controls.
  */
-export function ItemView({
-  postId,
-  item,
-  active = true,
-  fit = 'contain',
-  textOverflow = 'scroll',
-  children,
-}) {
+export function ItemView({ postId, item, active = true, textOverflow = 'scroll', children }) {
   const Item = VIEWS[item.kind];
   return (
-    <Item key={`${postId}:${item.id}`} {...{ postId, item, active, fit, textOverflow }}>
+    <Item key={`${postId}:${item.id}`} {...{ postId, item, active, textOverflow }}>
       {children}
     </Item>
   );

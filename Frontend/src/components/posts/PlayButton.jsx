@@ -16,7 +16,7 @@ export function PlayButton({ playback, noun }) {
       {loading ? (
         <ActivityIndicator aria-hidden color={colors.onAccent} />
       ) : (
-        <Icon size={20} color={colors.onAccent} />
+        <Icon size={20} color={colors.onAccent} fill={playing ? colors.onAccent : 'none'} />
       )}
     </Tappable>
   );

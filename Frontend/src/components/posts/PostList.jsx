@@ -1,7 +1,7 @@
 import { useScrollToTop } from '@react-navigation/native';
 import { FlashList } from '@shopify/flash-list';
 import { useEffect, useMemo, useRef, useState } from 'react';
-import { RefreshControl, StyleSheet, View } from 'react-native';
+import { StyleSheet, View } from 'react-native';
 import { useScreenshotGuard } from '../../hooks/useScreenshotGuard.js';
 import {
   useLoadMorePostsMutation,
@@ -9,7 +9,8 @@ import {
   useReachPostMutation,
   useRefreshPostsMutation,
 } from '../../store/slices/posts.js';
-import { colors, space } from '../../utils/theme.js';
+import { space } from '../../utils/theme.js';
+import { PullToRefresh } from '../common/PullToRefresh.jsx';
 import { QueryState } from '../common/QueryState.jsx';
 import { Spinner } from '../common/Spinner.jsx';
 
@@ -96,15 +97,7 @@ export function PostList({ list, ownerId, columns = 1, gap, header, empty, rende
       ListFooterComponent={
         hasMore && posts.length > 0 ? <Spinner label="Loading older posts" /> : null
       }
-      refreshControl={
-        <RefreshControl
-          refreshing={refreshing}
-          onRefresh={() => refresh(name)}
-          tintColor={colors.accent}
-          colors={[colors.accent]}
-          progressBackgroundColor={colors.raised}
-        />
-      }
+      refreshControl={<PullToRefresh refreshing={refreshing} onRefresh={() => refresh(name)} />}
       contentContainerStyle={[styles.content, { paddingHorizontal: space.md - gap / 2 }]}
     />
   );

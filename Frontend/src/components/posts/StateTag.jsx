@@ -1,14 +1,14 @@
 import CircleAlert from 'lucide-react-native/icons/circle-alert';
 import Clock from 'lucide-react-native/icons/clock';
 import Lock from 'lucide-react-native/icons/lock';
-import Users from 'lucide-react-native/icons/users';
+import UserGroup from 'lucide-react-native/icons/user-group';
 import { Tag } from '../common/Tag.jsx';
 
 export const STATE_TAGS = {
   private: { label: 'Private', icon: Lock },
   uploading: { label: 'Sending…', icon: Clock, tone: 'caution' },
   failed: { label: 'Not sent', icon: CircleAlert, tone: 'danger' },
-  shared: { label: 'Shared', icon: Users, tone: 'accent' },
+  shared: { label: 'Shared', icon: UserGroup, tone: 'accent' },
   withdrawing: { label: 'Making private…', icon: Clock, tone: 'caution' },
   deleting: { label: 'Deleting…', icon: Clock, tone: 'caution' },
 };

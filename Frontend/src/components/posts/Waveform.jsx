@@ -1,7 +1,7 @@
 import { useState } from 'react';
 import { StyleSheet, View } from 'react-native';
 import Svg, { Path } from 'react-native-svg';
-import { peaks } from '../../services/drafts/waveform.js';
+import { peaks } from '../../utils/peaks.js';
 import { colors } from '../../utils/theme.js';
 
 const BAR = 3;

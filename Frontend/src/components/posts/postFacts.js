@@ -4,7 +4,7 @@ const KIND_NAMES = { text: 'Text', photo: 'Photo', video: 'Video', voice: 'Voice
 const TALLEST = 4 / 5;
 const WIDEST = 16 / 9;
 
-export const isPicture = (item) => item.kind === 'photo' || item.kind === 'video';
+const isPicture = (item) => item.kind === 'photo' || item.kind === 'video';
 
 /** What a screen reader says for an item. */
 export function describeItem(item) {
@@ -26,3 +26,9 @@ export const describePost = (post) =>
 export const canShare = (post) => post.mine && !['withdrawing', 'deleting'].includes(post.state);
 
 export const shareLabel = (post) => (post.state === 'private' ? 'Share' : 'Add people');
+
+/** Voice clips sit under the other items, so that they can be heard while those are looked at. */
+export const splitItems = (items) => ({
+  visuals: items.filter((item) => item.kind !== 'voice'),
+  clips: items.filter((item) => item.kind === 'voice'),
+});

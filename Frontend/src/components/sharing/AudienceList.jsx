@@ -3,7 +3,7 @@ import X from 'lucide-react-native/icons/x';
 import { useMemo, useState } from 'react';
 import { StyleSheet, View } from 'react-native';
 import { useNow } from '../../hooks/useNow.js';
-import { nameFilter } from '../../services/people/names.js';
+import { nameFilter } from '../../utils/names.js';
 import { colors, radius, space } from '../../utils/theme.js';
 import { shortAgo } from '../../utils/time.js';
 import { AppText } from '../common/AppText.jsx';

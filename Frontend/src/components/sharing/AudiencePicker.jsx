@@ -1,6 +1,6 @@
 import { useNavigation } from '@react-navigation/native';
 import { useMemo, useState } from 'react';
-import { nameFilter } from '../../services/people/names.js';
+import { nameFilter } from '../../utils/names.js';
 import { ChoiceList } from './ChoiceList.jsx';
 import { FilterInput } from '../common/FilterInput.jsx';
 

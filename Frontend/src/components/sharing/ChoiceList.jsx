@@ -36,7 +36,7 @@ function rowsOf(sections) {
 }
 
 /** The Share Sheet's groups and friends. `choice` comes from `useAudienceChoice`. */
-export function ChoiceList({ sections, choice, emptyText }) {
+export function ChoiceList({ sections, choice, header, emptyText }) {
   const { selection, audience, apply } = choice;
 
   function renderRow({ item: { type, title, action, group, user } }) {
@@ -69,6 +69,7 @@ export function ChoiceList({ sections, choice, emptyText }) {
       renderItem={renderRow}
       maintainVisibleContentPosition={{ disabled: true }}
       keyboardShouldPersistTaps="handled"
+      ListHeaderComponent={header}
       ListEmptyComponent={
         <AppText tone="quiet" align="center" style={styles.empty}>
           {emptyText}

@@ -1,6 +1,7 @@
-import Users from 'lucide-react-native/icons/users';
-import { Pressable, StyleSheet } from 'react-native';
-import { sizes } from '../../utils/theme.js';
+import Check from 'lucide-react-native/icons/check';
+import UserGroup from 'lucide-react-native/icons/user-group';
+import { Pressable, StyleSheet, View } from 'react-native';
+import { colors, sizes } from '../../utils/theme.js';
 import { Checkbox } from '../common/Checkbox.jsx';
 import { Disc } from '../common/Disc.jsx';
 import { ListRow } from '../common/ListRow.jsx';
@@ -13,7 +14,7 @@ export function GroupChoice({ group, ticked, audience, onToggle }) {
   const included = ticked ? group.memberIds.filter((id) => audience.has(id)).length : size;
   return (
     <ListRow
-      left={<Disc icon={Users} />}
+      left={<Disc icon={UserGroup} />}
       title={group.name}
       detail={included < size ? `${included} of ${friendCount(size)}` : friendCount(size)}
       lines={2}
@@ -28,7 +29,17 @@ export function GroupChoice({ group, ticked, audience, onToggle }) {
 export function FriendChoice({ user, member, onToggle, onToggleLink }) {
   const link = member && <LinkToggle user={user} linked={member.linked} onPress={onToggleLink} />;
   const detail = member?.linked && LINKED_DETAIL;
-  if (member?.already) return <PersonRow user={user} {...detail} right={link} />;
+  if (member?.already) {
+    const settled = (
+      <>
+        {link}
+        <View style={styles.box}>
+          <Check size={18} color={colors.quiet} />
+        </View>
+      </>
+    );
+    return <PersonRow user={user} {...detail} right={settled} />;
+  }
 
   // The row is the checkbox. Its box is drawn past the link, so it is a second target for a finger.
   return (

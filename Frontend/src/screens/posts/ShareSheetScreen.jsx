@@ -1,47 +1,47 @@
-import ArrowLeft from 'lucide-react-native/icons/arrow-left';
-import Eye from 'lucide-react-native/icons/eye';
-import Users from 'lucide-react-native/icons/users';
+import UserGroup from 'lucide-react-native/icons/user-group';
 import { useState } from 'react';
-import { Keyboard, StyleSheet } from 'react-native';
+import { useWindowDimensions } from 'react-native';
 import { useKeyboardState } from 'react-native-keyboard-controller';
 import { Button } from '../../components/common/Button.jsx';
-import { Chip } from '../../components/common/Chip.jsx';
 import { EmptyState } from '../../components/common/EmptyState.jsx';
-import { Notice } from '../../components/common/Notice.jsx';
 import { SheetPanel } from '../../components/common/SheetPanel.jsx';
 import { Spinner } from '../../components/common/Spinner.jsx';
 import { UnknownAudience } from '../../components/sharing/AudienceNote.jsx';
 import { AudiencePicker } from '../../components/sharing/AudiencePicker.jsx';
-import { ChoiceList } from '../../components/sharing/ChoiceList.jsx';
+import { AudienceReview, AudienceSentence } from '../../components/sharing/AudienceReview.jsx';
 import { useAudienceChoice } from '../../components/sharing/useAudienceChoice.js';
-import { audienceSentence, confirmLabel } from '../../components/sharing/words.js';
+import { confirmLabel } from '../../components/sharing/words.js';
 import { usePostOrClose } from '../../hooks/usePostOrClose.js';
 import { useSharePostMutation } from '../../store/slices/posts.js';
+
+const LARGE_TEXT = 1.3;
 
 export function ShareSheetScreen({ navigation, route }) {
   const { postId } = route.params;
   usePostOrClose(postId);
   const choice = useAudienceChoice(postId);
   const [share, sharing] = useSharePostMutation();
-  const [naming, setNaming] = useState(false);
+  const [reviewing, setReviewing] = useState(false);
   const typing = useKeyboardState((keyboard) => keyboard.isVisible);
-  const { circle, changes } = choice;
-  const members = [...choice.audience.values()];
+  const { fontScale } = useWindowDimensions();
+  const { circle, audience, changes } = choice;
+  const unchanged = changes.length === 0;
   const close = () => navigation.goBack();
+  const review = () => setReviewing(true);
 
   async function confirm() {
     const { error } = await share({ postId, recipients: changes });
     if (!error) close();
   }
 
-  function whyNoChoice() {
+  function renderObstacle() {
     if (!choice.ready) return <Spinner />;
     if (!choice.known) return <UnknownAudience />;
     if (circle.friends.length > 0) return null;
     const addFriend = () => navigation.popTo('Tabs', { screen: 'Friends', params: { tab: 'add' } });
     return (
       <EmptyState
-        icon={Users}
+        icon={UserGroup}
         title="No friends here yet"
         body="A post can be shared only with friends. This one stays with you until then."
         action={{ label: 'Add a friend', onPress: addFriend }}
@@ -49,51 +49,39 @@ export function ShareSheetScreen({ navigation, route }) {
     );
   }
 
-  const names = (
-    <>
-      <Chip
-        icon={ArrowLeft}
-        label="All friends and groups"
-        onPress={() => setNaming(false)}
-        style={styles.back}
-      />
-      <ChoiceList
-        sections={[{ title: 'Will see this', users: members.map((member) => member.user) }]}
-        choice={choice}
-        emptyText="No one is chosen."
-      />
-    </>
-  );
+  function renderFooter() {
+    // With no room for the sentence beside the list, it becomes a step of its own before Confirm.
+    if (!reviewing && (typing || fontScale > LARGE_TEXT)) {
+      return <Button small label="Review" disabled={unchanged} onPress={review} />;
+    }
+    return (
+      <>
+        {!reviewing && <AudienceSentence audience={audience} onPress={review} />}
+        <Button
+          label={confirmLabel(changes, circle.current)}
+          disabled={unchanged}
+          loading={sharing.isLoading}
+          onPress={confirm}
+        />
+      </>
+    );
+  }
 
-  // Above a keyboard there is no room for the sentence, and nothing is shared without it in view.
-  const footer = typing ? (
-    <Button small variant="secondary" label="Done" onPress={Keyboard.dismiss} />
+  const obstacle = renderObstacle();
+  const people = reviewing ? (
+    <AudienceReview choice={choice} onBack={() => setReviewing(false)} />
   ) : (
-    <>
-      <Notice
-        aria-live="polite"
-        icon={Eye}
-        tone={members.length > 0 ? 'accent' : 'quiet'}
-        text={audienceSentence(members)}
-        {...(members.length > 0 && !naming && { onPress: () => setNaming(true) })}
-      />
-      <Button
-        label={confirmLabel(changes, circle.current)}
-        disabled={changes.length === 0}
-        loading={sharing.isLoading}
-        onPress={confirm}
-      />
-    </>
+    <AudiencePicker choice={choice} />
   );
 
-  const obstacle = whyNoChoice();
   return (
-    <SheetPanel title="Who sees this?" scroll={false} onClose={close} footer={!obstacle && footer}>
-      {obstacle ?? (naming ? names : <AudiencePicker choice={choice} />)}
+    <SheetPanel
+      title="Who sees this?"
+      scroll={false}
+      onClose={close}
+      footer={!obstacle && renderFooter()}
+    >
+      {obstacle ?? people}
     </SheetPanel>
   );
 }
-
-const styles = StyleSheet.create({
-  back: { alignSelf: 'flex-start' },
-});
