@@ -1,0 +1,152 @@
+import pLimit from 'p-limit';
+import { LIMITS } from '@alcove/common/limits.js';
+import { EVENTS } from '@alcove/common/names.js';
+import { ignoreMissing } from '../errors.js';
+
+export const HISTORY_PAGE = 50;
+const THREADS_AT_ONCE = 4;
+
+/** Keeps the phone's copy of the server's threads and messages. */
+export function createMirror(account) {
+  const { api, db, sync, connection } = account;
+  const inTurn = pLimit(THREADS_AT_ONCE);
+
+  /** A read mark never moves back: this phone's own may still be on its way to the server. */
+  async function storeThreads(tx, threads) {
+    await account.users.remember(
+      tx,
+      threads.map(({ user }) => user),
+    );
+    await tx.run(
+      `INSERT INTO threads (id, user_id, read_only, unread, last_message_at, read_at)
+       SELECT value ->> 'id', value ->> '$.user.id', value ->> 'readOnly', value ->> 'unread',
+              coalesce(value ->> 'lastMessageAt', ''), coalesce(value ->> 'readAt', '')
+       FROM json_each(?) WHERE true
+       ON CONFLICT DO UPDATE SET
+         read_only = excluded.read_only,
+         unread = iif(excluded.read_at < read_at, 0, excluded.unread),
+         last_message_at = excluded.last_message_at,
+         read_at = max(read_at, excluded.read_at)`,
+      [JSON.stringify(threads)],
+    );
+    await storeMessages(tx, threads.map(({ lastMessage }) => lastMessage).filter(Boolean));
+  }
+
+  const storeMessages = (tx, messages) =>
+    tx.run(
+      `INSERT OR IGNORE INTO messages (thread_id, sent_at, id, sender_id, text)
+       SELECT threads.id, value ->> 'sentAt', value ->> 'id', value ->> 'senderId', value ->> 'text'
+       FROM json_each(?) CROSS JOIN threads ON threads.id = value ->> 'threadId'`,
+      [JSON.stringify(messages)],
+    );
+
+  /** Stores a page and what `note(tx, page)` makes of it. A thread that is gone leaves the phone. */
+  async function fetchPage(threadId, params, note) {
+    const page = await api.get(`/threads/${threadId}/messages`, { params }).catch(ignoreMissing);
+    await db.write(['chats'], async (tx) => {
+      if (!page) return tx.run('DELETE FROM threads WHERE id = ?', [threadId]);
+      await storeMessages(tx, page.messages);
+      if (page.messages.length) await note(tx, page);
+    });
+    return page;
+  }
+
+  const fetchNewest = (id) =>
+    fetchPage(id, { limit: HISTORY_PAGE }, (tx, { messages, next }) =>
+      tx.run('UPDATE threads SET fetched_to = ?, earlier_cursor = ? WHERE id = ?', [
+        messages[0].sentAt,
+        next,
+        id,
+      ]),
+    );
+
+  // Only a fetch moves `fetched_to`. A message heard live may have overtaken ones that were missed.
+  async function fetchSince(id, since) {
+    const page = await fetchPage(id, { since, limit: LIMITS.pageMax }, (tx, { messages }) =>
+      tx.run('UPDATE threads SET fetched_to = ? WHERE id = ?', [messages.at(-1).sentAt, id]),
+    );
+    if (page?.next) await fetchSince(id, page.messages.at(-1).sentAt);
+  }
+
+  async function fetchThreads(cursor) {
+    const params = { cursor, limit: LIMITS.pageMax };
+    const page = await sync.fetch('/threads', params, ['threads', 'users'], async (tx, body) => {
+      await storeThreads(tx, body.threads);
+      return body;
+    });
+    const ids = page.threads.map(({ id }) => id);
+    return page.next ? [...ids, ...(await fetchThreads(page.next))] : ids;
+  }
+
+  let settled = false;
+
+  async function refresh() {
+    const listedIds = await fetchThreads().finally(() => {
+      settled = true;
+      account.changes.emit('chats');
+    });
+    // One that was not listed is gone, or moved to the top between two pages. Asking tells which.
+    const behind = await db.all(
+      `SELECT id, fetched_to FROM threads
+       WHERE last_message_at > fetched_to OR id NOT IN (SELECT value FROM json_each(?))
+       ORDER BY last_message_at DESC`,
+      [JSON.stringify(listedIds)],
+    );
+    const catchUps = behind.map(({ id, fetched_to: since }) =>
+      inTurn(() => (since ? fetchSince(id, since) : fetchNewest(id))),
+    );
+    // All end before a failure is passed on, so that the next try overlaps none of them.
+    await Promise.allSettled(catchUps);
+    await Promise.all(catchUps);
+  }
+
+  async function receive(message) {
+    const thread = await db.write(['chats'], async (tx) => {
+      await storeMessages(tx, [message]);
+      return tx.get('SELECT id FROM threads WHERE id = ?', [message.threadId]);
+    });
+    if (!thread) await sync.run('chats');
+  }
+
+  function close({ threadId }) {
+    sync.outdate(['threads']);
+    return db.write(['chats'], (tx) =>
+      tx.run('UPDATE threads SET read_only = 1 WHERE id = ?', [threadId]),
+    );
+  }
+
+  return {
+    storeMessages,
+
+    /** False until the server has been asked, so that "not yet" is not shown as "none". */
+    isSettled: () => settled,
+
+    /** A thread is made on the server only when its first message is sent. */
+    async threadIdWith(userId) {
+      const known = await db.get('SELECT id FROM threads WHERE user_id = ?', [userId]);
+      if (known) return known.id;
+      const thread = await api.post('/threads', { userId });
+      await db.write(['chats', 'users'], async (tx) => {
+        // A refresh that brought it meanwhile may know better than this reply.
+        const held = await tx.get('SELECT id FROM threads WHERE id = ?', [thread.id]);
+        if (!held) await storeThreads(tx, [thread]);
+      });
+      return thread.id;
+    },
+
+    fetchEarlier: ({ id, earlier_cursor: cursor }) =>
+      fetchPage(id, { cursor, limit: HISTORY_PAGE }, (tx, { next }) =>
+        tx.run('UPDATE threads SET earlier_cursor = ? WHERE id = ? AND earlier_cursor = ?', [
+          next,
+          id,
+          cursor,
+        ]),
+      ),
+
+    start() {
+      sync.on('chats', refresh);
+      connection.on(EVENTS.messageNew, (message) => account.background(receive(message)));
+      connection.on(EVENTS.threadReadonly, (thread) => account.background(close(thread)));
+    },
+  };
+}
