@@ -1,8 +1,10 @@
+import { createChats } from './chats/index.js';
 import { createDrafts } from './drafts/index.js';
 import { createGroups } from './groups/index.js';
 import { createInvites } from './invites/index.js';
 import { createLists } from './lists/index.js';
 import { createMedia } from './media/index.js';
+import { createNotifications } from './notifications/index.js';
 import { createPeople } from './people/index.js';
 import { createPosts } from './posts/index.js';
 import { createScreenshots } from './screenshots/index.js';
@@ -21,4 +23,6 @@ export const AREAS = {
   screenshots: createScreenshots,
   media: createMedia,
   drafts: createDrafts,
+  chats: createChats,
+  notifications: createNotifications,
 };
