@@ -8,6 +8,7 @@ import {
   answer,
   button,
   card,
+  expectCards,
   expectPicture,
   expectPlaying,
   expectState,

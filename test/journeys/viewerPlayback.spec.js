@@ -1,3 +1,4 @@
+import { addText, openCapture, savePost } from './support/capture.js';
 import { befriend, expect, samples, test } from './support/index.js';
 import {
   button,
@@ -162,5 +163,19 @@ test('A long feed pages to its end, and a reused card never shows its old pictur
       expect(after.listHeight).toBeGreaterThan(before.listHeight);
       expect(after.y).toBe(before.y);
     }).toPass({ timeout: 15_000 });
+  });
+
+  await test.step('opening a post keeps the place, and capturing one returns to the top', async () => {
+    await turnTo(card(maya, 'The slow one'), 2);
+    await button(maya.page, 'Text: The slow one').click();
+    await expect(button(maya.page, 'View full screen. Text: The slow one')).toBeInViewport({
+      ratio: 1,
+    });
+    await goBack(maya);
+    await expect(button(maya.page, 'Text: The slow one')).toBeInViewport({ ratio: 1 });
+    await openCapture(maya);
+    await addText(maya, 'My own');
+    await savePost(maya);
+    await expect(card(maya, 'My own')).toBeInViewport({ ratio: 1 });
   });
 });

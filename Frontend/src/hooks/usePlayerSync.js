@@ -5,9 +5,9 @@ const STILL_TICKS = 5;
 
 /**
  * Makes an expo-audio or expo-video player follow a `usePlayback`, and reports its position back.
- * `seekTo(player, seconds)` is the one call on which the two differ.
+ * The two differ only in `isReady(player)` and `seekTo(player, seconds)`.
  */
-export function usePlayerSync(player, { playing, cue, controls }, { ready, seekTo }) {
+export function usePlayerSync(player, { playing, cue, controls }, { isReady, seekTo }) {
   useEffect(() => {
     if (playing) player.play();
     else player.pause();
@@ -18,14 +18,15 @@ export function usePlayerSync(player, { playing, cue, controls }, { ready, seekT
   }, [player, cue, seekTo]);
 
   useEffect(() => {
-    if (!playing || !ready) return undefined;
+    if (!playing) return undefined;
     let stillFor = 0;
     const timer = setInterval(() => {
+      if (!isReady(player)) return;
       controls.moved(player.currentTime);
       // A call or unplugged headphones stop the player for good. A seek stops it for an instant.
       stillFor = player.playing ? 0 : stillFor + 1;
       if (stillFor === STILL_TICKS) controls.pause();
     }, TICK_MS);
     return () => clearInterval(timer);
-  }, [player, playing, ready, cue, controls]);
+  }, [player, playing, isReady, cue, controls]);
 }

@@ -5,11 +5,12 @@ import { PersonRow } from '../common/PersonRow.jsx';
 /** Who a post is from, when, and through which friend it came. Other props are a ListRow's. */
 export function PostByline({ post, fullDate = false, ...row }) {
   const when = (fullDate ? longDate : shortAgo)(post.createdAt, useNow());
+  const separator = fullDate ? '\n' : ' · ';
   return (
     <PersonRow
       user={post.owner}
       title={post.mine ? 'You' : post.owner.displayName}
-      detail={post.via ? `${when} · through ${post.via.displayName}` : when}
+      detail={post.via ? `${when}${separator}through ${post.via.displayName}` : when}
       {...row}
     />
   );

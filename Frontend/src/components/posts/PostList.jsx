@@ -13,6 +13,7 @@ import { space } from '../../utils/theme.js';
 import { PullToRefresh } from '../common/PullToRefresh.jsx';
 import { QueryState } from '../common/QueryState.jsx';
 import { Spinner } from '../common/Spinner.jsx';
+import { useRevealCapture } from './useRevealCapture.js';
 
 const NOT_READ_YET = { posts: [], hasMore: false, settled: false };
 const LOAD_AHEAD = 8;
@@ -51,6 +52,7 @@ export function PostList({ list, ownerId, columns = 1, gap, header, empty, rende
 
   const scroller = useRef(null);
   useScrollToTop(scroller);
+  useRevealCapture(scroller, posts[0]);
 
   const [onScreen, setOnScreen] = useState([]);
   const [halfOnScreen, setHalfOnScreen] = useState([]);

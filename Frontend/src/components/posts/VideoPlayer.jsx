@@ -1,4 +1,4 @@
-import { useEvent, useEventListener } from 'expo';
+import { useEventListener } from 'expo';
 import { useVideoPlayer, VideoView } from 'expo-video';
 import { StyleSheet, View } from 'react-native';
 import { usePlayback } from '../../hooks/usePlayback.js';
@@ -13,16 +13,18 @@ import { Scrubber } from './Scrubber.jsx';
 
 const KNOB = 12;
 
-function seekTo(player, seconds) {
-  player.currentTime = seconds;
-}
+const VIDEO = {
+  isReady: (player) => player.status === 'readyToPlay',
+  seekTo(player, seconds) {
+    player.currentTime = seconds;
+  },
+};
 
 function Film({ playback }) {
   const player = useVideoPlayer({ uri: playback.uri }, (created) => {
     created.allowsExternalPlayback = false;
   });
-  const { status } = useEvent(player, 'statusChange', { status: player.status });
-  usePlayerSync(player, playback, { ready: status === 'readyToPlay', seekTo });
+  usePlayerSync(player, playback, VIDEO);
   useEventListener(player, 'playToEnd', playback.controls.ended);
   useEventListener(player, 'statusChange', (change) => {
     if (change.status === 'error') playback.controls.failed();

@@ -1,5 +1,5 @@
 import { useEventListener } from 'expo';
-import { useAudioPlayer, useAudioPlayerStatus } from 'expo-audio';
+import { useAudioPlayer } from 'expo-audio';
 import { StyleSheet, View } from 'react-native';
 import { usePlayback } from '../../hooks/usePlayback.js';
 import { usePlayerSync } from '../../hooks/usePlayerSync.js';
@@ -11,13 +11,15 @@ import { PlayButton } from './PlayButton.jsx';
 import { Scrubber } from './Scrubber.jsx';
 import { Waveform } from './Waveform.jsx';
 
-const seekTo = (player, seconds) => player.seekTo(seconds);
+const AUDIO = {
+  isReady: (player) => player.isLoaded && !player.isBuffering,
+  seekTo: (player, seconds) => player.seekTo(seconds),
+};
 
 /** Mounted only after Play, so that a feed full of clips holds no native players. */
 function Sound({ playback }) {
   const player = useAudioPlayer({ uri: playback.uri });
-  const { isLoaded, isBuffering } = useAudioPlayerStatus(player);
-  usePlayerSync(player, playback, { ready: isLoaded && !isBuffering, seekTo });
+  usePlayerSync(player, playback, AUDIO);
   useEventListener(player, 'playbackStatusUpdate', (status) => {
     if (status.error) playback.controls.failed();
     else if (status.didJustFinish) playback.controls.ended();

@@ -88,7 +88,8 @@ export function AudienceList({ audience, actions, header, note }) {
       keyboardShouldPersistTaps="handled"
       ListHeaderComponent={
         <View style={styles.header}>
-          {header}
+          {/* The post makes way, so that the matches show above the keyboard. */}
+          {typed ? null : header}
           <SectionLabel>
             Who can see it{many && ` · ${recipients.length.toLocaleString('en-US')}`}
           </SectionLabel>

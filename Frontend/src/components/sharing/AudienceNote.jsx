@@ -6,7 +6,7 @@ import { Notice } from '../common/Notice.jsx';
 import { Spinner } from '../common/Spinner.jsx';
 
 const WITH_NO_ONE = {
-  private: 'Only you. It stays on this phone unless you share it.',
+  private: 'Only you. It is kept on this phone alone.',
   shared: 'Only you. The server keeps its copy until you make it private again.',
 };
 

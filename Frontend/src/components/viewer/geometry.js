@@ -1,4 +1,4 @@
-/** The viewer's arithmetic. Each function is a worklet, because gestures run on the UI thread. */
+/** The viewer's arithmetic. What a gesture calls is a worklet, since it runs on the UI thread. */
 
 export const MAX_ZOOM = 5;
 export const TAP_ZOOM = 2.5;
@@ -8,7 +8,6 @@ const FLICK_SECONDS = 0.15;
 
 /** The size at which a photo shows whole inside `frame`. */
 export function fittedSize(item, frame) {
-  'worklet';
   if (!item.width || !item.height) return frame;
   const ratio = Math.min(frame.width / item.width, frame.height / item.height);
   return { width: item.width * ratio, height: item.height * ratio };

@@ -77,7 +77,7 @@ export function ShareSheetScreen({ navigation, route }) {
   return (
     <SheetPanel
       title="Who sees this?"
-      scroll={false}
+      scroll={choice.ready && Boolean(obstacle)}
       onClose={close}
       footer={!obstacle && renderFooter()}
     >
