@@ -43,6 +43,9 @@ async function run() {
 // npm passes on a Ctrl-C that this process has already had, so the listeners stay until the end.
 const interrupted = new Promise((resolve) => {
   for (const signal of ['SIGINT', 'SIGTERM', 'SIGHUP']) process.on(signal, resolve);
+  // A signal sent to npm alone ends the shell between us, and gets no further.
+  const shell = process.ppid;
+  if (process.env.npm_lifecycle_event) setInterval(() => process.ppid !== shell && resolve(), 500);
 });
 
 try {
