@@ -5,7 +5,7 @@ import { GestureHandlerRootView } from 'react-native-gesture-handler';
 import { KeyboardProvider } from 'react-native-keyboard-controller';
 import { initialWindowMetrics, SafeAreaProvider } from 'react-native-safe-area-context';
 import { Provider } from 'react-redux';
-import { ToastHost } from './src/components/common/ToastHost.jsx';
+import { Toaster } from './src/components/common/Toaster.jsx';
 import { DevicesContext } from './src/context/DevicesContext.js';
 import { RootNavigator } from './src/navigation/RootNavigator.jsx';
 import { createSession } from './src/services/session.js';
@@ -36,7 +36,7 @@ export default function App(parts) {
             <DevicesContext value={parts.devices}>
               <StatusBar style="light" />
               <RootNavigator />
-              <ToastHost />
+              <Toaster />
             </DevicesContext>
           </Provider>
         </KeyboardProvider>

@@ -70,8 +70,8 @@ export const fonts = {
   regular: 'DMSans_400Regular',
   medium: 'DMSans_500Medium',
   bold: 'DMSans_700Bold',
-  serif: 'PlayfairDisplay_400Regular',
-  serifItalic: 'PlayfairDisplay_400Regular_Italic',
+  serif: 'PlayfairDisplay_500Medium',
+  serifItalic: 'PlayfairDisplay_500Medium_Italic',
 };
 
 export const motion = { quick: 200, slide: 280 };

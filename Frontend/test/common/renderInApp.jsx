@@ -3,7 +3,7 @@ import EventEmitter from 'eventemitter3';
 import { SafeAreaProvider } from 'react-native-safe-area-context';
 import { Provider } from 'react-redux';
 import { DialogsProvider } from '../../src/components/common/DialogsProvider.jsx';
-import { ToastHost } from '../../src/components/common/ToastHost.jsx';
+import { Toaster } from '../../src/components/common/Toaster.jsx';
 import { DevicesContext } from '../../src/context/DevicesContext.js';
 import { createStore } from '../../src/store/index.js';
 
@@ -20,7 +20,7 @@ export function renderInApp(element, { session, devices } = {}) {
       <Provider store={store}>
         <DevicesContext value={devices}>
           <DialogsProvider>{children}</DialogsProvider>
-          <ToastHost />
+          <Toaster />
         </DevicesContext>
       </Provider>
     </SafeAreaProvider>

@@ -108,8 +108,8 @@ const styles = StyleSheet.create({
   },
   besideIcon: { paddingLeft: 42 },
   multiline: { paddingTop: 14, paddingBottom: 14, textAlignVertical: 'top' },
-  // The coral border is the focus ring, in place of the platform's.
-  focused: { borderColor: colors.accent, outlineStyle: 'solid', outlineWidth: 0 },
+  // The border is the focus ring. Coral here would be mistaken for the red of an error.
+  focused: { borderColor: colors.quiet, outlineStyle: 'solid', outlineWidth: 0 },
   invalid: { borderColor: colors.danger },
   icon: { position: 'absolute', left: 15, pointerEvents: 'none' },
   notes: { flexDirection: 'row', gap: space.sm },

@@ -1,4 +1,4 @@
-import { nameOf } from '../../services/people/names.js';
+import { nameOf } from '../../utils/names.js';
 import { Avatar } from './Avatar.jsx';
 import { ListRow } from './ListRow.jsx';
 

@@ -1,32 +1,19 @@
 import CircleAlert from 'lucide-react-native/icons/circle-alert';
 import CircleCheck from 'lucide-react-native/icons/circle-check';
 import Info from 'lucide-react-native/icons/info';
-import { useEffect } from 'react';
 import { StyleSheet, View } from 'react-native';
 import Animated, { FadeIn } from 'react-native-reanimated';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
-import { useDispatch } from 'react-redux';
-import { toastDismissed } from '../../store/slices/toasts.js';
 import { colors, motion, radius, sizes, space, tones } from '../../utils/theme.js';
 import { AppText } from './AppText.jsx';
-import { useAnnouncement } from './useAnnouncement.js';
 
 const ICONS = { info: Info, good: CircleCheck, caution: CircleAlert, danger: CircleAlert };
 const UNDER_HEADER = 70;
 
-const readingTime = (text) => 3000 + text.length * 50;
-
-/** The one toast. It leaves by itself and lets touches through, so it is never in the way. */
-export function Toast({ toast }) {
-  const { text, tone = 'info' } = toast;
-  const dispatch = useDispatch();
+/** The one toast. It lets touches through, so it is never in the way. */
+export function Toast({ toast: { text, tone } }) {
   const insets = useSafeAreaInsets();
   const Icon = ICONS[tone];
-  useAnnouncement(text);
-  useEffect(() => {
-    const timer = setTimeout(() => dispatch(toastDismissed()), readingTime(toast.text));
-    return () => clearTimeout(timer);
-  }, [dispatch, toast]);
 
   return (
     <View style={[styles.lane, { top: insets.top + UNDER_HEADER }]}>

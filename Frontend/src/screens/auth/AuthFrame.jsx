@@ -23,10 +23,10 @@ const styles = StyleSheet.create({
   ground: { flex: 1, overflow: 'hidden', backgroundColor: colors.ground },
   sun: {
     position: 'absolute',
-    bottom: -124,
+    top: '74.5%',
     alignSelf: 'center',
-    width: 340,
-    height: 340,
+    height: '40%',
+    aspectRatio: 1,
     borderRadius: radius.full,
     backgroundColor: colors.accent,
     opacity: 0.06,

@@ -44,8 +44,8 @@ export function CodeScreen({ navigation, route }) {
   return (
     <AuthFrame corner={<IconButton icon={ArrowLeft} label="Back" onPress={goBack} />}>
       <Introduction lead="Check your " turn={address.email ? 'email.' : 'messages.'}>
-        We sent a six-digit code to <AppText>{address.email ?? address.phone}</AppText>. It works
-        for 10 minutes.
+        {'A six-digit code is on its way to\n'}
+        <AppText>{address.email ?? address.phone}</AppText>
       </Introduction>
       <Input
         {...field.input}

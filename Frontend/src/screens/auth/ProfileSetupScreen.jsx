@@ -8,28 +8,31 @@ import { AvatarPicker } from '../../components/common/AvatarPicker.jsx';
 import { Button } from '../../components/common/Button.jsx';
 import { IconButton } from '../../components/common/IconButton.jsx';
 import { Input } from '../../components/common/Input.jsx';
+import { Notice } from '../../components/common/Notice.jsx';
+import { useAnnouncement } from '../../components/common/useAnnouncement.js';
 import { useField } from '../../hooks/useField.js';
-import { useToast } from '../../hooks/useToast.js';
 import { useCreateProfileMutation, useSignOutMutation } from '../../store/slices/session.js';
 import { AuthFrame } from './AuthFrame.jsx';
 import { Introduction } from './Introduction.jsx';
 import { TermsLink } from './TermsLink.jsx';
+
+const isTaken = (error) => error?.status === 409;
 
 export function ProfileSetupScreen() {
   const username = useField(readUsername);
   const displayName = useField(readDisplayName);
   const displayNameInput = useRef(null);
   const [avatar, setAvatar] = useState(null);
-  const [createProfile, { isLoading }] = useCreateProfileMutation();
+  const [createProfile, { isLoading, error: failure }] = useCreateProfileMutation();
   const [signOut] = useSignOutMutation();
-  const toast = useToast();
+  const problem = isTaken(failure) ? null : failure?.message;
+  useAnnouncement(problem);
 
   async function save() {
     const names = { username: username.check(), displayName: displayName.check() };
     if (!names.username || !names.displayName || isLoading) return;
     const { error } = await createProfile({ ...names, ...(avatar && { avatar }) });
-    if (error?.status === 409) username.setError(error.message);
-    else if (error) toast(error.message, 'danger');
+    if (isTaken(error)) username.setError(error.message);
   }
 
   return (
@@ -72,6 +75,7 @@ export function ProfileSetupScreen() {
         enterKeyHint="done"
         onSubmitEditing={save}
       />
+      {problem ? <Notice role="alert" tone="danger" text={problem} /> : null}
       <Button label="Continue" loading={isLoading} onPress={save} />
       <TermsLink />
     </AuthFrame>
