@@ -9,22 +9,26 @@ const COLUMNS = `id, thread_id AS "threadId", sender_id AS "senderId", text_wrap
 const ADD_ALL = `
   WITH writable AS (
     SELECT * FROM threads WHERE id = ANY($1::uuid[]) AND NOT read_only ORDER BY id FOR NO KEY UPDATE
-  ), placed AS (
-    SELECT b.*, recipient.id AS recipient_id,
-           greatest(t.last_message_at + interval '1 ms', date_trunc('milliseconds', now()))
-             + (count(*) OVER so_far - 1) * interval '1 ms' AS sent_at,
-           t.by_first + count(*) FILTER (WHERE b.sender_id = t.first_id) OVER so_far AS by_first,
-           t.by_second + count(*) FILTER (WHERE b.sender_id = t.second_id) OVER so_far AS by_second,
-           lead(b.place) OVER so_far IS NULL AS is_last,
-           (SELECT gen_random_uuid() FROM users u
-            WHERE u.id = recipient.id AND ${wantsNotice('u', 'b.sender_id', `'message'`)}) AS notice_id
+  ), fresh AS (
+    SELECT DISTINCT ON (b.thread_id, b.id) b.*, t.last_message_at, t.by_first, t.by_second,
+           b.sender_id = t.first_id AS is_by_first,
+           CASE b.sender_id WHEN t.first_id THEN t.second_id ELSE t.first_id END AS recipient_id
     FROM unnest($1::uuid[], $2::uuid[], $3::text[], $4::text[])
       WITH ORDINALITY b (thread_id, sender_id, id, text_wrapped, place)
-    JOIN writable t ON t.id = b.thread_id AND b.sender_id IN (t.first_id, t.second_id),
-    LATERAL (SELECT CASE b.sender_id WHEN t.first_id THEN t.second_id ELSE t.first_id END) recipient (id)
+    JOIN writable t ON t.id = b.thread_id AND b.sender_id IN (t.first_id, t.second_id)
     WHERE NOT EXISTS (
       SELECT FROM messages m WHERE m.thread_id = b.thread_id AND m.id = b.id OFFSET 0)
-    WINDOW so_far AS (PARTITION BY b.thread_id ORDER BY b.place)
+    ORDER BY b.thread_id, b.id, b.place
+  ), placed AS (
+    SELECT thread_id, sender_id, id, text_wrapped, place, recipient_id,
+           greatest(last_message_at + interval '1 ms', date_trunc('milliseconds', now()))
+             + (count(*) OVER so_far - 1) * interval '1 ms' AS sent_at,
+           by_first + count(*) FILTER (WHERE is_by_first) OVER so_far AS by_first,
+           by_second + count(*) FILTER (WHERE NOT is_by_first) OVER so_far AS by_second,
+           lead(place) OVER so_far IS NULL AS is_last,
+           (SELECT gen_random_uuid() FROM users u
+            WHERE u.id = recipient_id AND ${wantsNotice('u', 'sender_id', `'message'`)}) AS notice_id
+    FROM fresh WINDOW so_far AS (PARTITION BY thread_id ORDER BY place)
   ), advanced AS (
     UPDATE threads t SET last_message_at = p.sent_at, by_first = p.by_first, by_second = p.by_second
     FROM placed p WHERE t.id = p.thread_id AND p.is_last
@@ -43,7 +47,7 @@ const ADD_ALL = `
 const BATCH_FIELDS = ['threadId', 'senderId', 'id', 'wrapped'];
 
 /**
- * Stores distinct messages, in order, and their notifications with one statement. Returns a row,
+ * Stores messages, in order, and their notifications with one statement. Returns a row,
  * with its `index` in the batch, for each that is new and that its sender may write.
  */
 export const addAll = (db, batch) =>

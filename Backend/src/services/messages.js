@@ -11,12 +11,6 @@ const ATTEMPTS = 5;
 
 const labelOf = ({ threadId, senderId, id }) => `message ${threadId} ${senderId} ${id}`;
 
-/** Leaves out sends that repeat an id. They wait for the next batch, which can see the first. */
-function distinct(batch) {
-  const seen = new Set();
-  return batch.filter(({ threadId, id }) => !seen.has(threadId + id) && seen.add(threadId + id));
-}
-
 export default function createMessages({ db, vault, events, services }) {
   function reveal(row) {
     const { id, threadId, senderId, wrapped, sentAt } = row;
@@ -49,19 +43,16 @@ export default function createMessages({ db, vault, events, services }) {
     }
   }
 
-  /** Resolves to the Message once it is committed, or to null if it was not taken. */
+  /** Resolves to the Message once it is committed, or to nothing if it was not taken. */
   const store = createBatcher({
     // The second lane carries on while the first waits for a lock or for the disk.
     lanes: 2,
     maxSize: 200,
     keyOf: ({ threadId }) => threadId,
-    async run(sends) {
-      const batch = distinct(sends);
-      const stored = new Map(batch.map((send) => [send, null]));
-      for (const row of await commit(batch)) {
-        stored.set(batch[row.index], announce(batch[row.index], row));
-      }
-      return sends.map((send) => (stored.has(send) ? stored.get(send) : store(send)));
+    async run(batch) {
+      const stored = [];
+      for (const row of await commit(batch)) stored[row.index] = announce(batch[row.index], row);
+      return stored;
     },
   });
 
