@@ -101,9 +101,11 @@ export async function capturingPhone(t) {
       return phone.drafts.pick('cameraVideo');
     },
 
-    /** `prepare` may change the new devices before the draft is recovered. */
+    /** A kill: the old run touches no file again. `prepare` may change the new run's devices. */
     async restart({ moved = false, prepare } = {}) {
-      await phone.account?.close();
+      for (const name of Object.keys(phone.devices?.files ?? {}))
+        freezeAt(phone.devices.files, name);
+      if (!phone.account?.signal.aborted) await phone.account?.close();
       if (moved) fs.renameSync(home, (home = join(root, randomUUID())));
       const { devices: capture, ...controls } = createCaptureDevices(cache);
       const devices = { ...createNodeDevices(home), ...capture };

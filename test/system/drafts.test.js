@@ -179,3 +179,37 @@ test('a photo from the camera app arrives even if the system closed Alcove meanw
   assert.match(await eventually(() => phone.notices[0]), /in your draft/);
   assert.deepEqual(await phone.kinds(), ['text', 'photo']);
 });
+
+test('discarding while photos are being stored spares what is typed next, and leaves no file', async (t) => {
+  const phone = await capturingPhone(t);
+  const { files } = phone.devices;
+  const { adopt } = files;
+  const discardFirst = async (...args) => {
+    await phone.drafts.discard();
+    await phone.write('a new start');
+    return adopt(...args);
+  };
+  t.mock.method(files, 'adopt', discardFirst, { times: 1 });
+  await phone.pickPhotos(phone.temporary('picture'), phone.temporary('picture'));
+
+  await phone.account.posts.removeDiscarded();
+  assert.deepEqual(await phone.kinds(), ['text']);
+  assert.deepEqual([...(await phone.stored()), ...phone.cached()], []);
+});
+
+test('a removal that arrives during Save does not take the post’s files', async (t) => {
+  const phone = await capturingPhone(t);
+  await phone.pickPhotos(phone.temporary('picture'));
+  const { posts } = phone.account;
+  const { addPrivate } = posts;
+  let removal;
+  posts.addPrivate = (tx, post) => {
+    removal = phone.drafts.remove(post.items[0].id);
+    return addPrivate(tx, post);
+  };
+
+  await phone.drafts.save();
+  await removal;
+  await posts.removeDiscarded();
+  assert.equal((await phone.stored()).length, 2);
+});

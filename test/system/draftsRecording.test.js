@@ -138,3 +138,17 @@ test('a microphone that will not start says so, and the next try works', async (
   await speak(phone, 2);
   assert.equal((await savedItems(phone)).length, 1);
 });
+
+test('a session that ends mid-recording frees the microphone, and the next sign-in has the clip', async (t) => {
+  const phone = await capturingPhone(t);
+  const { ended } = await speak(phone, 50);
+  await phone.drafts.retry();
+  await phone.account.close({ forget: true });
+  await ended;
+  await eventually(() => !phone.cached().length);
+
+  phone.notices.length = 0;
+  await phone.restart();
+  assert.match(await eventually(() => phone.notices[0]), /in your draft/);
+  assert.equal((await savedItems(phone))[0].durationSec, 50);
+});

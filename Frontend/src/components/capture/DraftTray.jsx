@@ -19,6 +19,7 @@ function NothingYet({ everSaved }) {
     </AppText>
   ) : (
     <Notice
+      tone="info"
       icon={Smartphone}
       text="Private posts are kept only on this phone. Deleting the app deletes them."
     />

@@ -1,6 +1,7 @@
 import { LIMITS } from '@alcove/common/limits.js';
 import CircleAlert from 'lucide-react-native/icons/circle-alert';
 import Layers from 'lucide-react-native/icons/layers';
+import { StyleSheet } from 'react-native';
 import { useRetryDraftMutation } from '../../store/slices/drafts.js';
 import { Spinner } from '../common/Spinner.jsx';
 import { ItemView } from '../posts/ItemView.jsx';
@@ -22,7 +23,7 @@ function Playback({ item }) {
     );
   }
   return (
-    <Stage>
+    <Stage style={item.kind === 'voice' && styles.untinted}>
       {item.state === 'ready' ? (
         <ItemView postId={null} item={item} />
       ) : (
@@ -48,3 +49,7 @@ export function Workbench({ focus, isFull, typing, locked }) {
   if (item) return <Playback item={item} />;
   return kind === 'voice' ? <VoiceTool /> : <CameraTool key={kind} kind={kind} />;
 }
+
+const styles = StyleSheet.create({
+  untinted: { backgroundColor: 'transparent' },
+});

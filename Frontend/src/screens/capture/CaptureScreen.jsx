@@ -78,7 +78,7 @@ function Composer({ draft }) {
   const saveButton = (
     <Chip
       solid
-      label="Save"
+      label={saving.isLoading ? 'Saving…' : 'Save'}
       disabled={!hasContent || saving.isLoading}
       aria-busy={saving.isLoading}
       onPress={save}
@@ -96,6 +96,7 @@ function Composer({ draft }) {
           <ScrollView
             bounces={false}
             keyboardShouldPersistTaps="handled"
+            style={saving.isLoading && styles.locked}
             contentContainerStyle={styles.content}
           >
             {warning ? (
@@ -129,6 +130,7 @@ export function CaptureScreen({ navigation }) {
 
 const styles = StyleSheet.create({
   whole: { flex: 1, backgroundColor: colors.ground },
+  locked: { pointerEvents: 'none' },
   overBar: { paddingBottom: 0 },
   content: { flexGrow: 1, gap: space.sm, padding: space.md, paddingBottom: space.xs },
 });

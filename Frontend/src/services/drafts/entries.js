@@ -18,7 +18,7 @@ export const isShown = (entry) => entry.state !== 'open' && entry.item?.text?.tr
 export function createEntries(account) {
   const { db, changes } = account;
   const inTurn = pLimit(1);
-  const droppedFiles = new Set();
+  const droppedFiles = [];
   let entries = [];
   let everSaved = false;
   let problem = null;
@@ -41,7 +41,7 @@ export function createEntries(account) {
         await work?.(tx);
       });
       entries = entries.filter(stays);
-      for (const name of names) droppedFiles.delete(name);
+      droppedFiles.splice(0, names.length);
       problem = null;
     });
 
@@ -68,7 +68,11 @@ export function createEntries(account) {
 
   return {
     /** Everything else here needs this to have finished. */
-    ready: () => (loaded ??= load()),
+    ready: () =>
+      (loaded ??= load().catch((error) => {
+        loaded = null;
+        throw error;
+      })),
     all: () => entries,
     get: (id) => entries.find((entry) => entry.id === id),
     everSaved: () => everSaved,
@@ -89,7 +93,7 @@ export function createEntries(account) {
       replace(entries.map((entry) => (entry === one ? other : entry === other ? one : entry))),
 
     remove(ids, fileNames = []) {
-      for (const name of fileNames) droppedFiles.add(name);
+      droppedFiles.push(...fileNames);
       return replace(entries.filter((entry) => !ids.includes(entry.id)));
     },
 

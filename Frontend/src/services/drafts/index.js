@@ -25,6 +25,7 @@ export function createDrafts(account) {
   const { shutterClosed, ...picking } = createPicking(account, entries, intake);
   // A keyboard can report one last correction for text that was just saved or removed.
   const closedTexts = new Set();
+  let handover = null;
 
   /** Ends a recording, and waits until the camera or microphone has handed over what it has. */
   async function finishCapturing() {
@@ -33,11 +34,11 @@ export function createDrafts(account) {
 
   async function removeWhere(test) {
     await entries.ready();
-    await intake.whenIdle(() => {
-      const removed = entries.all().filter(test);
-      for (const { id } of removed) closedTexts.add(id);
-      return intake.drop(removed);
-    });
+    // Files that a post is taking over are no longer the draft's to delete.
+    while (handover) await Promise.allSettled([handover]);
+    const removed = entries.all().filter(test);
+    for (const { id } of removed) closedTexts.add(id);
+    await intake.drop(removed);
   }
 
   async function retry() {
@@ -57,10 +58,13 @@ export function createDrafts(account) {
     };
     const ids = finished.map((entry) => entry.id);
     try {
-      await entries.handOver(ids, (tx) => account.posts.addPrivate(tx, post));
+      handover = entries.handOver(ids, (tx) => account.posts.addPrivate(tx, post));
+      await handover;
     } catch (cause) {
       const { code, message, kind } = asAppError(cause);
       throw new AppError(code, `${message} Your draft is kept.`, { kind, cause });
+    } finally {
+      handover = null;
     }
     for (const id of ids) closedTexts.add(id);
     return post.id;

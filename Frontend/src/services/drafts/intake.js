@@ -26,17 +26,20 @@ export function createIntake(account, entries) {
   async function attempt(id) {
     const entry = entries.get(id);
     if (entry?.state !== 'storing') return;
-    try {
-      const item = await makeItem(entry);
+    const [{ value: item, reason: error }] = await Promise.allSettled([makeItem(entry)]);
+
+    if (!entries.get(id)) {
+      // It was removed meanwhile, before all of its files had been made.
+      await drop([entry]);
+    } else if (item) {
       await entries.update(id, { state: 'ready', item, source: undefined });
       // Until the draft is written, the next start could only begin again from the source.
       if (!entries.problem()) await discardSource(entry);
-    } catch (error) {
-      if (!(error instanceof Refusal)) {
-        return entries.update(id, { state: 'failed', problem: asAppError(error).message });
-      }
+    } else if (error instanceof Refusal) {
       account.notice(error.message, 'danger');
       await drop([entry]);
+    } else {
+      await entries.update(id, { state: 'failed', problem: asAppError(error).message });
     }
   }
 

@@ -3,6 +3,7 @@
  * are named after the entry alone, so a run that a kill cut short is finished by running again.
  */
 import { LIMITS } from '@alcove/common/limits.js';
+import { PREVIEW_MIME } from '../media/fileTypes.js';
 import { fileOf, previewNameOf } from './fileNames.js';
 import { openBoxes, statedSeconds } from './mp4/boxes.js';
 import { scrubMovie } from './mp4/scrub.js';
@@ -43,16 +44,16 @@ export function createItemMaker({ devices, folders }) {
   /** An item opens without its preview or placeholder, so neither may cost the capture. */
   async function previewsOf(entry, uri) {
     const previewFile = previewNameOf(entry);
-    const results = await Promise.allSettled([
-      withJpeg(uri, PREVIEW, async (jpeg) => ({
-        previewFile,
-        previewSize: await moveIn(jpeg.uri, previewFile),
-      })),
-      withJpeg(uri, PLACEHOLDER, ({ base64 }) =>
-        base64.length <= PLACEHOLDER_CHARS ? { placeholder: base64 } : {},
-      ),
+    const made = {};
+    await Promise.allSettled([
+      withJpeg(uri, PREVIEW, async (preview) => {
+        Object.assign(made, { previewFile, previewSize: await moveIn(preview.uri, previewFile) });
+        const previewUri = await files.uri(pathOf(previewFile), PREVIEW_MIME);
+        const placeholder = await withJpeg(previewUri, PLACEHOLDER, ({ base64 }) => base64);
+        if (placeholder.length <= PLACEHOLDER_CHARS) made.placeholder = placeholder;
+      }),
     ]);
-    return Object.assign({}, ...results.map((result) => result.value));
+    return made;
   }
 
   async function moveRecordingIn(entry) {

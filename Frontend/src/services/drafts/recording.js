@@ -23,6 +23,9 @@ export function createRecording(account, entries, intake) {
 
   const announce = () => account.changes.emit('recording');
 
+  // The file still moves into the account's folder, where its next sign-in finds it.
+  account.signal.addEventListener('abort', () => current && halt(current));
+
   async function film(take, camera, freeBytes) {
     const startedAt = performance.now();
     const tick = () => {

@@ -22,7 +22,8 @@ export const {
   pickMedia: build.action(({ drafts }, from) => drafts.pick(from)),
   recordVideo: build.action(({ drafts }, camera) => drafts.recordVideo(camera)),
   recordVoice: build.action(({ drafts }) => drafts.recordVoice()),
-  finishCapturing: build.action(({ drafts }) => drafts.finishCapturing()),
+  // The screen also calls this as it closes, which may be because the session has ended.
+  finishCapturing: build.action((account) => account?.drafts.finishCapturing()),
   moveDraftItem: build.action(({ drafts }, step) => drafts.move(step)),
   removeDraftItem: build.action(({ drafts }, id) => drafts.remove(id)),
   retryDraft: build.action(({ drafts }) => drafts.retry()),
