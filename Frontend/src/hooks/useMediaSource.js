@@ -1,8 +1,8 @@
 import { useFocusEffect } from '@react-navigation/native';
 import { useCallback, useReducer, useState } from 'react';
 import { useDispatch } from 'react-redux';
-import { fileOf } from '../services/media/variants.js';
 import { openMedia } from '../store/slices/media.js';
+import { fileOf } from '../utils/itemFiles.js';
 
 const NOTHING = { uri: null, progress: 0, error: null };
 

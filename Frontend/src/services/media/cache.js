@@ -95,11 +95,9 @@ export function createCache(account) {
       await sweep();
     },
 
-    /** A piece that was being written as the account closed may have brought a folder back. */
+    /** The account removes the folder next, and no late write may bring it back. */
     async forget(tx) {
       await Promise.all(Array.from(writers.values(), ({ jobKey }) => jobs.stop(jobKey)));
-      await files.remove(arriving);
-      await files.remove(ready);
       await ledger.forgetAll(tx);
     },
   };

@@ -1,5 +1,5 @@
+import { sharedFilesOf } from '../../utils/itemFiles.js';
 import { newFileName } from './fileTypes.js';
-import { sharedFilesOf } from './variants.js';
 
 /**
  * Brings the files of one's own post, made on another phone, to this one to stay.

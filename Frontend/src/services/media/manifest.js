@@ -1,5 +1,5 @@
 import base64 from 'base64-js';
-import * as z from 'zod/mini';
+import * as v from 'valibot';
 import { LIMITS } from '@alcove/common/limits.js';
 import { TEXT_COLORS } from '@alcove/common/names.js';
 import { MANIFEST_NAME } from '@alcove/common/sealedFormat.js';
@@ -15,17 +15,19 @@ const MAX_WAVEFORM_BARS = 64;
 /** A recorder overruns its limit a little. The duration is only a label, so this is generous. */
 const MAX_SECONDS = 2 * LIMITS.voiceSeconds;
 
-const upTo = (max, number = z.int()) => number.check(z.gte(0), z.lte(max));
+const upTo = (max) => v.pipe(v.number(), v.minValue(0), v.maxValue(max));
+const wholeUpTo = (max) => v.pipe(upTo(max), v.integer());
+const uuid = v.pipe(v.string(), v.uuid());
 const mimeOf = (family) =>
-  z.enum(Object.keys(EXTENSIONS).filter((mime) => mime.startsWith(`${family}/`)));
+  v.picklist(Object.keys(EXTENSIONS).filter((mime) => mime.startsWith(`${family}/`)));
 
-const identity = { id: z.guid(), order: upTo(Number.MAX_SAFE_INTEGER) };
-const byteCount = z.optional(upTo(LIMITS.fileBytes));
-const durationSec = z.optional(upTo(MAX_SECONDS, z.number()));
+const identity = { id: uuid, order: wholeUpTo(Number.MAX_SAFE_INTEGER) };
+const byteCount = v.optional(wholeUpTo(LIMITS.fileBytes));
+const durationSec = v.optional(upTo(MAX_SECONDS));
 const picture = {
-  width: z.optional(upTo(MAX_EDGE)),
-  height: z.optional(upTo(MAX_EDGE)),
-  placeholder: z.optional(z.base64().check(z.maxLength(MAX_PLACEHOLDER_LENGTH))),
+  width: v.optional(wholeUpTo(MAX_EDGE)),
+  height: v.optional(wholeUpTo(MAX_EDGE)),
+  placeholder: v.optional(v.pipe(v.string(), v.maxLength(MAX_PLACEHOLDER_LENGTH), v.base64())),
   previewSize: byteCount,
 };
 
@@ -35,60 +37,64 @@ const picture = {
  */
 export function itemSchema({ file, preview }) {
   const media = (kind, family, fields) =>
-    z.object({
+    v.object({
       ...identity,
       ...file,
       ...fields,
-      kind: z.literal(kind),
+      kind: v.literal(kind),
       mime: mimeOf(family),
       size: byteCount,
     });
-  return z.discriminatedUnion('kind', [
-    z.object({
+  return v.variant('kind', [
+    v.object({
       ...identity,
-      kind: z.literal('text'),
-      text: z.string().check(z.refine((text) => !readPostText(text).error)),
-      bgColor: z.enum(TEXT_COLORS),
+      kind: v.literal('text'),
+      text: v.pipe(
+        v.string(),
+        v.check((text) => !readPostText(text).error),
+      ),
+      bgColor: v.picklist(TEXT_COLORS),
     }),
     media('photo', 'image', { ...picture, ...preview }),
     media('video', 'video', { ...picture, ...preview, durationSec }),
     media('voice', 'audio', {
       durationSec,
-      waveform: z.optional(z.array(upTo(100)).check(z.maxLength(MAX_WAVEFORM_BARS))),
+      waveform: v.optional(v.pipe(v.array(wholeUpTo(100)), v.maxLength(MAX_WAVEFORM_BARS))),
     }),
   ]);
 }
 
 const sharedItem = itemSchema({
-  file: { mediaKey: z.guid() },
-  preview: { previewKey: z.optional(z.guid()) },
+  file: { mediaKey: uuid },
+  preview: { previewKey: v.optional(uuid) },
 });
 
 const areDistinct = (values) => new Set(values).size === values.length;
 
-const manifestSchema = z.object({
-  version: z.literal(VERSION),
-  items: z.array(sharedItem).check(
-    z.minLength(1),
-    z.maxLength(LIMITS.itemsPerPost),
-    z.refine((items) => areDistinct(items.map((item) => item.id))),
-    z.refine((items) =>
+const manifestSchema = v.object({
+  version: v.literal(VERSION),
+  items: v.pipe(
+    v.array(sharedItem),
+    v.minLength(1),
+    v.maxLength(LIMITS.itemsPerPost),
+    v.check((items) => areDistinct(items.map((item) => item.id))),
+    v.check((items) =>
       areDistinct(items.flatMap((item) => [item.mediaKey, item.previewKey]).filter(Boolean)),
     ),
   ),
 });
 
+function checked(manifest) {
+  const { success, output } = v.safeParse(manifestSchema, manifest, { abortEarly: true });
+  if (success) return output;
+  throw new AppError('unshareable', 'This post holds something that can’t be shared.');
+}
+
 /** Resolves to base64. Refuses items that no recipient could open. */
 export async function sealManifest(crypto, post, items) {
-  const { data, error } = manifestSchema.safeParse({ version: VERSION, items });
-  if (error) {
-    throw new AppError('unshareable', 'This post holds something that can’t be shared.', {
-      cause: error,
-    });
-  }
+  const json = JSON.stringify(checked({ version: VERSION, items }));
   const sealer = await createSealer(crypto, post, MANIFEST_NAME);
-  const json = new TextEncoder().encode(JSON.stringify(data));
-  return base64.fromByteArray(await sealer.seal(json, 0, true));
+  return base64.fromByteArray(await sealer.seal(new TextEncoder().encode(json), 0, true));
 }
 
 /** Resolves to the items in order, or to null: the server cannot vouch for what it cannot read. */
@@ -96,7 +102,7 @@ export async function openManifest(crypto, post, sealed) {
   try {
     const sealer = await createSealer(crypto, post, MANIFEST_NAME);
     const json = await sealer.open(base64.toByteArray(sealed), 0, true);
-    const { items } = manifestSchema.parse(JSON.parse(new TextDecoder().decode(json)));
+    const { items } = checked(JSON.parse(new TextDecoder().decode(json)));
     return items.sort((a, b) => a.order - b.order);
   } catch {
     return null;

@@ -1,10 +1,10 @@
 import { SEALED_PIECE_BYTES, sealedSize } from '@alcove/common/sealedFormat.js';
+import { sharedFilesOf } from '../../utils/itemFiles.js';
 import { AppError } from '../errors.js';
 import { mediaUrl, overLink } from './link.js';
 import { createPace } from './pace.js';
 import { createPartSealer } from './parts.js';
 import { createSealer } from './sealing.js';
-import { sharedFilesOf } from './variants.js';
 
 /**
  * After a 409 the server holds more or less than we thought. After a 404 it has cleared an upload
