@@ -1,4 +1,3 @@
-import { createWriteStream } from 'node:fs';
 import fs from 'node:fs/promises';
 import path from 'node:path';
 import { pipeline } from 'node:stream/promises';
@@ -22,8 +21,8 @@ export async function openFolderStore(root) {
     async write(part, chunks) {
       const folder = folderOf(part.postId);
       await fs.mkdir(folder, { recursive: true, mode: 0o700 });
-      const options = { flags: 'wx', mode: 0o600, flush: true, highWaterMark: CHUNK_BYTES };
-      await pipeline(chunks, createWriteStream(fileOf(part), options));
+      const handle = await fs.open(fileOf(part), 'wx', 0o600);
+      await pipeline(chunks, handle.createWriteStream({ flush: true, highWaterMark: CHUNK_BYTES }));
       // A new name survives a power cut only once its folder is flushed, which Windows does itself.
       if (process.platform === 'win32') return;
       await Promise.all([folder, path.dirname(folder), root].map(flush));
