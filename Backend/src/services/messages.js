@@ -4,6 +4,7 @@ import { createBatcher } from '../core/batcher.js';
 import { conflict, forbidden, unavailable } from '../core/errors.js';
 import { TOP } from '../core/paging.js';
 import * as messages from '../repositories/messages.js';
+import { FRIENDS_ONLY } from './threads.js';
 
 /** The same message being stored by another process, or a member being deleted, meanwhile. */
 const LOST_RACES = new Set(['23505', '23503', '40P01']);
@@ -60,7 +61,7 @@ export default function createMessages({ db, vault, events, services }) {
   async function answerUntaken({ id, threadId, senderId }) {
     await services.threads.own(db, senderId, threadId);
     const earlier = await messages.find(db, threadId, id);
-    if (!earlier) throw forbidden('read_only', 'You can send messages only to friends.');
+    if (!earlier) throw forbidden('read_only', FRIENDS_ONLY);
     if (earlier.senderId !== senderId) throw conflict('id_taken', 'That message id is in use.');
     return reveal(earlier);
   }

@@ -1,8 +1,13 @@
 import { EVENTS } from '@alcove/common/names.js';
-import { notFound } from '../core/errors.js';
+import { ApiError, notFound } from '../core/errors.js';
 import { cutPage } from '../core/paging.js';
 import { removeNotices } from '../repositories/messages.js';
 import * as threads from '../repositories/threads.js';
+
+export const FRIENDS_ONLY = 'You can send messages only to friends.';
+
+/** A stranger, someone who has blocked the member and nobody at all get the same answer. */
+const noFriend = () => new ApiError(404, 'not_found', FRIENDS_ONLY);
 
 export default function createThreads({ db, events, hooks, services }) {
   hooks.on('friendshipStarted', (tx, oneId, otherId) =>
@@ -26,10 +31,9 @@ export default function createThreads({ db, events, hooks, services }) {
     return thread;
   }
 
-  /** A stranger, someone who has blocked the member and nobody at all get the same answer. */
   async function between(tx, memberId, otherId) {
     const row = await threads.findBetween(tx, memberId, otherId);
-    if (!row) throw notFound('friend');
+    if (!row) throw noFriend();
     return toThread(row);
   }
 
@@ -39,7 +43,7 @@ export default function createThreads({ db, events, hooks, services }) {
 
     async open(tx, memberId, otherId) {
       await services.users.lockPair(tx, memberId, otherId, 'message').catch((error) => {
-        throw error.status === 404 ? notFound('friend') : error;
+        throw error.status === 404 ? noFriend() : error;
       });
       await threads.addForFriends(tx, memberId, otherId);
       return between(tx, memberId, otherId);

@@ -4,6 +4,7 @@ import { ChatListScreen } from '../screens/chat/ChatListScreen.jsx';
 import { FeedScreen } from '../screens/feed/FeedScreen.jsx';
 import { FriendsScreen } from '../screens/friends/FriendsScreen.jsx';
 import { OwnProfileScreen } from '../screens/profile/OwnProfileScreen.jsx';
+import { useUnreadCountQuery } from '../store/slices/chats.js';
 import { usePeopleQuery } from '../store/slices/people.js';
 import { screenLayout } from './ScreenBoundary.jsx';
 import { TabBar } from './TabBar.jsx';
@@ -18,6 +19,7 @@ export function MainTabs() {
   const { requests } = usePeopleQuery(undefined, {
     selectFromResult: ({ data }) => ({ requests: data?.incoming.length }),
   });
+  const { data: unread } = useUnreadCountQuery();
   return (
     <Tabs.Navigator
       tabBar={tabBar}
@@ -26,7 +28,7 @@ export function MainTabs() {
     >
       <Tabs.Screen name="Feed" component={FeedScreen} />
       <Tabs.Screen name="Friends" component={FriendsScreen} options={{ tabBarBadge: requests }} />
-      <Tabs.Screen name="Chats" component={ChatListScreen} />
+      <Tabs.Screen name="Chats" component={ChatListScreen} options={{ tabBarBadge: unread }} />
       <Tabs.Screen name="You" component={OwnProfileScreen} />
     </Tabs.Navigator>
   );

@@ -47,7 +47,7 @@ export function createSending(account, mirror) {
       const { value: text, error } = readMessageText(typed);
       if (error) throw new AppError('bad_input', error);
       const id = account.devices.crypto.uuid();
-      await db.write(['chats'], async (tx) => {
+      await db.write(['chats', 'chatDrafts'], async (tx) => {
         await tx.run('DELETE FROM chat_drafts WHERE user_id = ?', [userId]);
         await queue(tx, { id, userId, text });
       });

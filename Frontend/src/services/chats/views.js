@@ -29,7 +29,11 @@ export function createViews(account, mirror, sending) {
     state: 'sent',
   });
 
-  const threadWith = (tx, userId) => tx.get('SELECT * FROM threads WHERE user_id = ?', [userId]);
+  const threadWith = (tx, userId) =>
+    tx.get(
+      `SELECT id, read_only, earlier_cursor, ${UNREAD} AS unread FROM threads t WHERE user_id = ?`,
+      [userId],
+    );
 
   /** Where the page of held messages that ends just before `time` starts, or null if it is empty. */
   async function pageStart(tx, threadId, time) {
@@ -99,7 +103,12 @@ export function createViews(account, mirror, sending) {
         const { sent, hasEarlier } = await history(tx, thread, from);
         const unsent = (await sending.unsent(tx)).filter((message) => message.userId === userId);
         const readOnly = stranger || Boolean(thread?.read_only);
-        return { messages: [...sent, ...unsent], hasEarlier, readOnly };
+        return {
+          messages: [...sent, ...unsent],
+          hasEarlier,
+          readOnly,
+          unread: thread?.unread ?? 0,
+        };
       });
     },
 

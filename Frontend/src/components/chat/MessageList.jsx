@@ -1,0 +1,84 @@
+import { FlashList } from '@shopify/flash-list';
+import ArrowDown from 'lucide-react-native/icons/arrow-down';
+import { useEffect, useMemo, useRef, useState } from 'react';
+import { StyleSheet, View } from 'react-native';
+import { useNow } from '../../hooks/useNow.js';
+import { colors, space } from '../../utils/theme.js';
+import { IconButton } from '../common/IconButton.jsx';
+import { Bubble } from './Bubble.jsx';
+import { useMessageMenu } from './useMessageMenu.js';
+import { dayLabel, dayOpeners } from './words.js';
+
+const FROM_THE_BOTTOM = {
+  startRenderingFromBottom: true,
+  autoscrollToBottomThreshold: 0.2,
+  // A glide falls behind a burst of messages, and the list then stops following them.
+  animateAutoScrollToBottom: false,
+};
+
+const idOf = ({ id }) => id;
+
+/** A chat's messages, newest at the bottom. name: of the other person. header: over the oldest. */
+export function MessageList({ messages, hasEarlier, name, header, onStartReached }) {
+  const list = useRef(null);
+  const [isFarUp, setFarUp] = useState(false);
+  const now = useNow();
+  const openMenu = useMessageMenu();
+  const openers = useMemo(() => dayOpeners(messages), [messages]);
+
+  const last = messages.at(-1);
+  const justWrittenId = last.state === 'sending' ? last.id : null;
+  useEffect(() => {
+    if (justWrittenId) list.current.scrollToEnd({ animated: false });
+  }, [justWrittenId]);
+
+  function noteDistance({ nativeEvent: { contentOffset, contentSize, layoutMeasurement } }) {
+    setFarUp(contentSize.height - contentOffset.y > 2 * layoutMeasurement.height);
+  }
+
+  function renderItem({ item, index }) {
+    // The oldest message shown may only continue its day.
+    const opensDay = openers.has(item.id) && (index > 0 || !hasEarlier);
+    const day = opensDay ? dayLabel(item.at, now) : null;
+    return <Bubble message={item} day={day} name={name} onMenu={openMenu} />;
+  }
+
+  return (
+    <View style={styles.fill}>
+      <FlashList
+        ref={list}
+        data={messages}
+        keyExtractor={idOf}
+        renderItem={renderItem}
+        ListHeaderComponent={header}
+        maintainVisibleContentPosition={FROM_THE_BOTTOM}
+        onStartReached={onStartReached}
+        onStartReachedThreshold={1}
+        onScroll={noteDistance}
+        keyboardDismissMode="interactive"
+        contentContainerStyle={styles.content}
+      />
+      {isFarUp ? (
+        <IconButton
+          icon={ArrowDown}
+          label="Go to the newest message"
+          onPress={() => list.current.scrollToEnd({ animated: false })}
+          style={styles.toNewest}
+        />
+      ) : null}
+    </View>
+  );
+}
+
+const styles = StyleSheet.create({
+  fill: { flex: 1 },
+  content: { paddingTop: space.sm },
+  toNewest: {
+    position: 'absolute',
+    bottom: space.sm,
+    alignSelf: 'center',
+    borderWidth: 1,
+    borderColor: colors.line,
+    backgroundColor: colors.card,
+  },
+});
