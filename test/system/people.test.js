@@ -198,6 +198,22 @@ describe('friends, blocks and mutes on a phone', () => {
     assert.deepEqual(new Set((await Promise.all(seen)).map((ids) => ids.size)), new Set([0]));
   });
 
+  it('does not let a late reply bring back a request that has since been declined', async () => {
+    const [maya, kenji] = [await world.phone('Maya'), await world.member('Kenji')];
+    const late = maya.line.holdNextReply(/^POST \/friendships/);
+    await maya.account.people.request({ username: kenji.username });
+    await late.reached;
+    const id = await firstId(maya, 'outgoing');
+    await kenji.api.ok.patch(`/friendships/${id}`, { state: 'declined' });
+    await eventually(() => maya.line.frames.filter(({ event }) => event === 'sync.hint')[1]);
+    await maya.account.sync.run('people');
+    await maya.account.sync.run('people');
+
+    late.release();
+    await maya.account.outbox.flush();
+    await comesTo(maya, {});
+  });
+
   it('keeps two phones on one account in step', async () => {
     const [one, jonas] = [await world.phone('Maya'), await world.member('Jonas')];
     const other = await world.phone(one);

@@ -16,6 +16,6 @@ export function AddTab({ header }) {
 }
 
 const styles = StyleSheet.create({
-  content: { gap: 12, paddingHorizontal: space.md, paddingTop: 10, paddingBottom: space.xxl },
+  content: { gap: 12, paddingHorizontal: space.md, paddingTop: space.xs, paddingBottom: space.xxl },
   section: { marginTop: space.md },
 });

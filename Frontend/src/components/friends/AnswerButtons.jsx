@@ -6,11 +6,11 @@ import { Button } from '../common/Button.jsx';
 const NARROWEST = 100;
 
 /** Accept and Decline for an incoming request. They stack when large text needs the room. */
-export function AnswerButtons({ request: { id, user } }) {
+export function AnswerButtons({ request: { id, user }, paused }) {
   const [accept] = useAcceptRequestMutation();
   const [decline] = useDeclineRequestMutation();
   const toast = useToast();
-  const half = { flexGrow: 1, flexBasis: NARROWEST * useWindowDimensions().fontScale };
+  const half = [styles.button, { flexBasis: NARROWEST * useWindowDimensions().fontScale }];
 
   const answer = (send, result) => async () => {
     if (!(await send(id)).error) toast(result);
@@ -22,6 +22,7 @@ export function AnswerButtons({ request: { id, user } }) {
         small
         label="Accept"
         aria-label={`Accept ${user.displayName}`}
+        disabled={paused}
         style={half}
         onPress={answer(accept, `${user.displayName} is now in your friends.`)}
       />
@@ -30,6 +31,7 @@ export function AnswerButtons({ request: { id, user } }) {
         label="Decline"
         aria-label={`Decline ${user.displayName}`}
         variant="secondary"
+        disabled={paused}
         style={half}
         onPress={answer(decline, 'Request declined. They aren’t told.')}
       />
@@ -39,4 +41,6 @@ export function AnswerButtons({ request: { id, user } }) {
 
 const styles = StyleSheet.create({
   row: { flexDirection: 'row', flexWrap: 'wrap', gap: 12 },
+  // A pause is too short to be worth a flicker.
+  button: { flexGrow: 1, opacity: 1 },
 });

@@ -1,6 +1,6 @@
 import { readInviteToken, readUsername } from '@alcove/common/text.js';
 import { useNavigation } from '@react-navigation/native';
-import AtSign from 'lucide-react-native/icons/at-sign';
+import Search from 'lucide-react-native/icons/search';
 import { useState } from 'react';
 import { Keyboard, StyleSheet } from 'react-native';
 import { useSelector } from 'react-redux';
@@ -61,9 +61,9 @@ export function FindPerson() {
     <>
       <Input
         label="Username or invite link"
-        placeholder="username"
+        placeholder="@username"
         hint="Their exact username, or a link they sent you."
-        icon={AtSign}
+        icon={Search}
         value={typed}
         error={problem ?? lookup.error?.message}
         onChangeText={change}
@@ -72,6 +72,7 @@ export function FindPerson() {
         autoComplete="off"
         autoCorrect={false}
         enterKeyHint="search"
+        style={styles.field}
       />
       {lookup.data ? (
         <Card style={styles.found}>
@@ -90,5 +91,6 @@ export function FindPerson() {
 }
 
 const styles = StyleSheet.create({
+  field: { marginTop: space.sm },
   found: { gap: space.xs, paddingTop: 10 },
 });

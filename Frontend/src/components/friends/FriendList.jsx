@@ -49,6 +49,6 @@ export function FriendList({ friends, title, header, empty, ...list }) {
 }
 
 const styles = StyleSheet.create({
-  title: { marginTop: 6, marginBottom: -space.xs },
+  title: { marginTop: space.sm, marginBottom: -space.xs },
   filter: { marginBottom: space.xs },
 });

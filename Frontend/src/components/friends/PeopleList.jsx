@@ -26,6 +26,6 @@ export function PeopleList({ header, empty, ...list }) {
 }
 
 const styles = StyleSheet.create({
-  content: { paddingHorizontal: space.md, paddingBottom: space.xxl },
+  content: { flexGrow: 1, paddingHorizontal: space.md, paddingBottom: space.xxl },
   header: { gap: 12, paddingVertical: space.xs },
 });

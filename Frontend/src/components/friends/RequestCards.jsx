@@ -14,7 +14,7 @@ import { PersonRow } from '../common/PersonRow.jsx';
 import { PersonMenuButton } from '../profile/PersonMenuButton.jsx';
 import { AnswerButtons } from './AnswerButtons.jsx';
 
-export function IncomingCard({ request }) {
+export function IncomingCard({ request, paused }) {
   const navigation = useNavigation();
   const { user } = request;
   return (
@@ -25,7 +25,7 @@ export function IncomingCard({ request }) {
         right={<PersonMenuButton user={user} variant="ghost" />}
         style={styles.withMenu}
       />
-      <AnswerButtons request={request} />
+      <AnswerButtons request={request} paused={paused} />
     </Card>
   );
 }

@@ -1,7 +1,7 @@
 import Star from 'lucide-react-native/icons/star';
 import { StyleSheet, View } from 'react-native';
 import { nameOf } from '../../utils/names.js';
-import { space } from '../../utils/theme.js';
+import { fonts, space } from '../../utils/theme.js';
 import { AppText } from '../common/AppText.jsx';
 import { Avatar } from '../common/Avatar.jsx';
 import { Tag } from '../common/Tag.jsx';
@@ -14,7 +14,13 @@ export function ProfileHeading({ user, children }) {
   return (
     <View style={styles.heading}>
       <Avatar user={user} size={84} style={styles.avatar} />
-      <AppText role="heading" variant="title" align="center">
+      {/* The serif's 0 looks like its o, so a bare username is not set in it. */}
+      <AppText
+        role="heading"
+        variant="title"
+        align="center"
+        style={!user.displayName && styles.plain}
+      >
         {nameOf(user)}
       </AppText>
       {user.displayName ? (
@@ -35,5 +41,6 @@ export function ProfileHeading({ user, children }) {
 const styles = StyleSheet.create({
   heading: { gap: 5 },
   avatar: { alignSelf: 'center', marginBottom: 2 },
+  plain: { fontFamily: fonts.medium },
   tags: { flexDirection: 'row', flexWrap: 'wrap', justifyContent: 'center', gap: space.sm },
 });

@@ -59,5 +59,5 @@ export function FriendsScreen({ navigation, route }) {
 }
 
 const styles = StyleSheet.create({
-  tabs: { paddingHorizontal: space.md, paddingTop: 12, paddingBottom: space.xs },
+  tabs: { paddingHorizontal: space.md, paddingTop: 12, paddingBottom: 2 },
 });

@@ -70,7 +70,7 @@ export function GroupsScreen({ navigation }) {
             <EmptyState
               icon={UserGroup}
               title="No groups yet"
-              body="A group picks several friends at once when you share, such as Family."
+              body="A group, such as Family, picks several friends at once when you share."
             />
           }
         />

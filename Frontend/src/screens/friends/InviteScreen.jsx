@@ -13,7 +13,7 @@ import { ProfileHeading } from '../../components/profile/ProfileHeading.jsx';
 import { useRelation } from '../../hooks/useRelation.js';
 import { useForgetInviteMutation, useInviteOwnerQuery } from '../../store/slices/invites.js';
 import { useRequestFriendMutation } from '../../store/slices/people.js';
-import { selectMe } from '../../store/slices/session.js';
+import { selectMe, selectOnline } from '../../store/slices/session.js';
 import { space } from '../../utils/theme.js';
 
 const DEAD_LINK = {
@@ -45,11 +45,16 @@ function offerFor({ friend, incoming, outgoing, block }, isOwn) {
 /** Where an invite link leads. Nothing is sent until the member says so. */
 export function InviteScreen({ navigation, route }) {
   const { token } = route.params;
-  const { currentData: owner, error, isFetching } = useInviteOwnerQuery(token);
+  const { currentData: owner, error, isFetching, refetch } = useInviteOwnerQuery(token);
+  const online = useSelector(selectOnline);
   const relation = useRelation(owner?.id);
   const me = useSelector(selectMe);
   const [request, { isLoading }] = useRequestFriendMutation();
   const [forget] = useForgetInviteMutation();
+
+  useEffect(() => {
+    if (online) refetch();
+  }, [online, refetch]);
 
   // The link is kept until this screen is left by choice, so that it comes back after a restart.
   useEffect(

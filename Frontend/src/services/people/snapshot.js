@@ -7,6 +7,8 @@
  */
 export function createSnapshot(account, { path, topics, empty = [], fromReply, edits }) {
   const { db, outbox, sync } = account;
+  /** A refresh came in while a write awaited its reply, so it may be newer than that write. */
+  let overtaken = false;
 
   async function load(tx) {
     const row = await tx.get('SELECT value FROM snapshots WHERE path = ?', [path]);
@@ -20,8 +22,13 @@ export function createSnapshot(account, { path, topics, empty = [], fromReply, e
       [path, JSON.stringify(value)],
     );
 
+  const queuedEdits = (tx) => outbox.pending(Object.keys(edits), tx);
+
   const refresh = () =>
-    sync.fetch(path, undefined, topics, async (tx, body) => save(tx, await fromReply(body, tx)));
+    sync.fetch(path, undefined, topics, async (tx, body) => {
+      await save(tx, await fromReply(body, tx));
+      overtaken = (await queuedEdits(tx)).length > 0;
+    });
 
   return {
     start: () => void sync.on('people', refresh),
@@ -33,16 +40,17 @@ export function createSnapshot(account, { path, topics, empty = [], fromReply, e
     /** The value as it will be once the outbox is sent. */
     async read(tx = db) {
       // Asked for together, so that no write can settle between the two.
-      const [confirmed, queued] = await Promise.all([
-        load(tx),
-        outbox.pending(Object.keys(edits), tx),
-      ]);
+      const [confirmed, queued] = await Promise.all([load(tx), queuedEdits(tx)]);
       return queued.reduce(
         (value, { kind, payload }) => edits[kind](value, { ...payload, pending: true }),
         confirmed,
       );
     },
 
-    confirm: async (tx, kind, payload) => save(tx, edits[kind](await load(tx), payload)),
+    async confirm(tx, kind, payload) {
+      await save(tx, edits[kind](await load(tx), payload));
+      if (overtaken) account.background(sync.run('people'));
+      overtaken = false;
+    },
   };
 }
