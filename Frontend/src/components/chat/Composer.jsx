@@ -1,5 +1,5 @@
 import { LIMITS } from '@alcove/common/limits.js';
-import { readMessageText } from '@alcove/common/text.js';
+import { readMessageText, textLength } from '@alcove/common/text.js';
 import { useNavigation } from '@react-navigation/native';
 import ArrowUp from 'lucide-react-native/icons/arrow-up';
 import { useEffect, useState } from 'react';
@@ -22,6 +22,8 @@ export function Composer({ userId }) {
   const [typed, setTyped] = useState(null);
   const text = typed ?? draft;
   const { error } = readMessageText(text);
+  // The field shows the count itself, and has little room beside it.
+  const complaint = textLength(text) > LIMITS.messageText ? 'Too long to send.' : error;
 
   // The same chat can be opened again above this one, so on return the stored draft leads.
   useEffect(() => navigation.addListener('focus', () => setTyped(null)), [navigation]);
@@ -47,7 +49,7 @@ export function Composer({ userId }) {
         value={text}
         onChangeText={type}
         limit={LIMITS.messageText}
-        error={text.trim() ? error : null}
+        error={text.trim() ? complaint : null}
         style={styles.field}
         inputStyle={styles.box}
       />

@@ -1,27 +1,22 @@
 import { FlashList } from '@shopify/flash-list';
 import ArrowDown from 'lucide-react-native/icons/arrow-down';
-import { useEffect, useMemo, useRef, useState } from 'react';
+import { useEffect, useMemo } from 'react';
 import { StyleSheet, View } from 'react-native';
 import { useNow } from '../../hooks/useNow.js';
 import { colors, space } from '../../utils/theme.js';
 import { IconButton } from '../common/IconButton.jsx';
 import { Bubble } from './Bubble.jsx';
+import { useFollowEnd } from './useFollowEnd.js';
 import { useMessageMenu } from './useMessageMenu.js';
 import { dayLabel, dayOpeners } from './words.js';
 
-const FROM_THE_BOTTOM = {
-  startRenderingFromBottom: true,
-  autoscrollToBottomThreshold: 0.2,
-  // A glide falls behind a burst of messages, and the list then stops following them.
-  animateAutoScrollToBottom: false,
-};
+const FROM_THE_BOTTOM = { startRenderingFromBottom: true };
 
 const idOf = ({ id }) => id;
 
 /** A chat's messages, newest at the bottom. name: of the other person. header: over the oldest. */
 export function MessageList({ messages, hasEarlier, name, header, onStartReached }) {
-  const list = useRef(null);
-  const [isFarUp, setFarUp] = useState(false);
+  const { listProps, isFarUp, goToEnd } = useFollowEnd();
   const now = useNow();
   const openMenu = useMessageMenu();
   const openers = useMemo(() => dayOpeners(messages), [messages]);
@@ -29,12 +24,8 @@ export function MessageList({ messages, hasEarlier, name, header, onStartReached
   const last = messages.at(-1);
   const justWrittenId = last.state === 'sending' ? last.id : null;
   useEffect(() => {
-    if (justWrittenId) list.current.scrollToEnd({ animated: false });
-  }, [justWrittenId]);
-
-  function noteDistance({ nativeEvent: { contentOffset, contentSize, layoutMeasurement } }) {
-    setFarUp(contentSize.height - contentOffset.y > 2 * layoutMeasurement.height);
-  }
+    if (justWrittenId) goToEnd();
+  }, [goToEnd, justWrittenId]);
 
   function renderItem({ item, index }) {
     // The oldest message shown may only continue its day.
@@ -46,7 +37,7 @@ export function MessageList({ messages, hasEarlier, name, header, onStartReached
   return (
     <View style={styles.fill}>
       <FlashList
-        ref={list}
+        {...listProps}
         data={messages}
         keyExtractor={idOf}
         renderItem={renderItem}
@@ -54,15 +45,13 @@ export function MessageList({ messages, hasEarlier, name, header, onStartReached
         maintainVisibleContentPosition={FROM_THE_BOTTOM}
         onStartReached={onStartReached}
         onStartReachedThreshold={1}
-        onScroll={noteDistance}
-        keyboardDismissMode="interactive"
         contentContainerStyle={styles.content}
       />
       {isFarUp ? (
         <IconButton
           icon={ArrowDown}
           label="Go to the newest message"
-          onPress={() => list.current.scrollToEnd({ animated: false })}
+          onPress={goToEnd}
           style={styles.toNewest}
         />
       ) : null}

@@ -15,6 +15,8 @@ export function useConversation(userId) {
   const [markRead] = useMarkReadMutation();
   const isFocused = useIsFocused();
   const { messages = [], unread, hasEarlier } = query.data ?? {};
+  // From here on the list only grows. Dropping its oldest row for each new one would shift it.
+  if (!from && hasEarlier) setFrom(messages[0].at);
 
   const arrived = isFocused && unread ? messages.findLast(({ state }) => state === 'sent') : null;
   const upTo = arrived?.at;

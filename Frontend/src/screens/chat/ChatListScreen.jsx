@@ -37,7 +37,7 @@ export function ChatListScreen({ navigation }) {
     <EmptyState
       icon={MessageCircle}
       title="No chats yet"
-      body="Messages between you and a friend will be here."
+      body="Messages with friends will be here."
       action={{ label: 'Message a friend', onPress: pickFriend }}
     />
   );
