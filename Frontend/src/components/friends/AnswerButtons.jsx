@@ -24,7 +24,7 @@ export function AnswerButtons({ request: { id, user }, paused }) {
         aria-label={`Accept ${user.displayName}`}
         disabled={paused}
         style={half}
-        onPress={answer(accept, `${user.displayName} is now in your friends.`)}
+        onPress={answer(accept, `You accepted ${user.displayName}.`)}
       />
       <Button
         small

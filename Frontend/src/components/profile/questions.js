@@ -4,10 +4,10 @@ export const QUESTIONS = {
     body: `Their posts leave your feed, and you get no notifications from them. ${
       isFriend ? 'You stay friends and can still chat. ' : ''
     }They aren’t told.`,
-    result: `${name} is muted.`,
+    result: `You muted ${name}.`,
   }),
 
-  Unmute: (name) => ({ result: `${name} is no longer muted.` }),
+  Unmute: (name) => ({ result: `You unmuted ${name}.` }),
 
   Unfriend: (name) => ({
     body:
@@ -24,14 +24,14 @@ export const QUESTIONS = {
         : 'Any request between you is cancelled.'
     } Neither of you sees the other’s posts, saved ones included, and they can’t find or reach you. They aren’t told.`,
     danger: true,
-    result: `${name} is blocked.`,
+    result: `You blocked ${name}.`,
   }),
 
   Unblock: (name) => ({
     body:
       'They can find you and send a request again, and may see posts that you open to a ' +
       'friend’s friends. A past friendship and what you shared with them don’t come back.',
-    result: `${name} is no longer blocked.`,
+    result: `You unblocked ${name}.`,
   }),
 };
 
