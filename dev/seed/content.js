@@ -24,6 +24,14 @@ export const REQUESTS = [['amara', 'maya']];
 
 export const GROUPS = [{ owner: 'maya', name: 'Climbing', members: ['jonas', 'tomas'] }];
 
+export const MESSAGES = [
+  { from: 'tomas', to: 'maya', words: 'Landed. Call you tomorrow' },
+  { from: 'maya', to: 'priya', words: 'I kept that one for you' },
+  { from: 'maya', to: 'jonas', words: 'That sunset. Where was it?' },
+  { from: 'jonas', to: 'maya', words: 'The ridge above the reservoir. Forty minutes up.' },
+  { from: 'jonas', to: 'maya', words: 'Same ridge next weekend?' },
+];
+
 /** `link` names the recipient whose friends see the post too. */
 export const POSTS = [
   { owner: 'maya', hoursAgo: 0.4, to: ['priya'], items: [text('First quiet morning in weeks.')] },

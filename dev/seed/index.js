@@ -9,7 +9,7 @@ import { createSession } from '../../Frontend/src/services/session.js';
 import { createNodeDevices } from '../node/devices.js';
 import { signInByMail, syncAll } from '../node/steps.js';
 import { addSamplePost } from '../samples/index.js';
-import { FRIENDSHIPS, GROUPS, MEMBERS, POSTS, REQUESTS, emailOf } from './content.js';
+import { FRIENDSHIPS, GROUPS, MEMBERS, MESSAGES, POSTS, REQUESTS, emailOf } from './content.js';
 
 const HOUR_MS = 3_600_000;
 
@@ -24,6 +24,13 @@ async function addGroup(accounts, { owner, name, members }) {
   const { groups } = accounts[owner];
   if ((await groups.list()).some((group) => group.name === name)) return;
   await groups.create({ name, memberIds: members.map((member) => accounts[member].id) });
+}
+
+async function say(accounts, { from, to, words }) {
+  const { chats, outbox } = accounts[from];
+  const { messages } = await chats.conversation(accounts[to].id);
+  if (!messages.some(({ text }) => text === words)) await chats.send(accounts[to].id, words);
+  await outbox.flush();
 }
 
 async function publish(accounts, { owner, hoursAgo, to, link, items }, index) {
@@ -50,6 +57,7 @@ async function addContent(accounts) {
   for (const [from, to] of [...crossing, ...REQUESTS]) await ask(accounts[from], accounts[to]);
   await syncEveryone();
   for (const group of GROUPS) await addGroup(accounts, group);
+  for (const message of MESSAGES) await say(accounts, message);
   for (const [index, post] of POSTS.toReversed().entries()) await publish(accounts, post, index);
   await syncEveryone();
 }

@@ -45,6 +45,7 @@ describe('the sample content', () => {
     );
     assert.deepEqual(usernames(friends), ['jonas', 'priya', 'tomas']);
     assert.deepEqual(usernames(incoming), ['amara']);
+    assert.equal(await maya.account.chats.unreadCount(), 3);
     assert.deepEqual(
       (await maya.account.groups.list()).map(({ memberIds }) => memberIds.length),
       [2],
