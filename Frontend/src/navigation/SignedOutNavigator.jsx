@@ -4,6 +4,7 @@ import { useSelector } from 'react-redux';
 import { CodeScreen } from '../screens/auth/CodeScreen.jsx';
 import { ProfileSetupScreen } from '../screens/auth/ProfileSetupScreen.jsx';
 import { SignInScreen } from '../screens/auth/SignInScreen.jsx';
+import { LocalPostsScreen } from '../screens/storage/LocalPostsScreen.jsx';
 import { selectStatus } from '../store/slices/session.js';
 import { containerProps, useStackOptions } from './appearance.js';
 import { screenLayout } from './ScreenBoundary.jsx';
@@ -22,6 +23,7 @@ export function SignedOutNavigator() {
           <>
             <Stack.Screen name="SignIn" component={SignInScreen} />
             <Stack.Screen name="Code" component={CodeScreen} />
+            <Stack.Screen name="LocalPosts" component={LocalPostsScreen} />
           </>
         )}
       </Stack.Navigator>

@@ -2,6 +2,7 @@ import { readEmail, readPhone } from '@alcove/common/text.js';
 import Mail from 'lucide-react-native/icons/mail';
 import Phone from 'lucide-react-native/icons/phone';
 import { useState } from 'react';
+import { LocalPostsLink } from '../../components/archive/LocalPostsLink.jsx';
 import { AppText } from '../../components/common/AppText.jsx';
 import { Button } from '../../components/common/Button.jsx';
 import { Input } from '../../components/common/Input.jsx';
@@ -58,6 +59,7 @@ export function SignInScreen({ navigation }) {
       {options?.phone ? (
         <Button small variant="ghost" label={WAYS[other].offer} onPress={() => setWay(other)} />
       ) : null}
+      <LocalPostsLink />
     </AuthFrame>
   );
 }

@@ -1,3 +1,4 @@
+import { ArchiveSection } from '../../components/archive/ArchiveSection.jsx';
 import { Header } from '../../components/common/Header.jsx';
 import { QueryState } from '../../components/common/QueryState.jsx';
 import { Screen } from '../../components/common/Screen.jsx';
@@ -13,6 +14,7 @@ export function StorageScreen() {
         {(usage) => (
           <>
             <UsageCard usage={usage} />
+            <ArchiveSection />
             <CacheSection bytes={usage.cache.bytes} />
           </>
         )}

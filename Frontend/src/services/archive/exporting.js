@@ -1,0 +1,116 @@
+import { fileOf } from '../../utils/itemFiles.js';
+import { EXTENSIONS } from '../media/fileTypes.js';
+import { FILE_FIELDS, INDEX_NAME, POST_NAME, folderOf, indexJson, postJson } from './format.js';
+import { eachOwnPost, fetchOwnPosts } from './ownPosts.js';
+import { createChecksum, createMeter, readPieces } from './pieces.js';
+import { requireRoom } from './refusals.js';
+import { writeZip } from './zip/writing.js';
+
+/** About what a post's JSON and headers take. */
+const POST_BYTES = 4096;
+
+const weightOf = ({ items }) =>
+  items.reduce((sum, item) => sum + (item.size ?? 0) + (item.previewSize ?? 0), POST_BYTES);
+
+/** Any other failure to fetch a file costs only its post. */
+const endsExport = ({ kind, code }) =>
+  kind === 'cancelled' || kind === 'unauthorized' || code === 'disk_full';
+
+/**
+ * Writes all of one's own posts to a ZIP file at `path`. It resolves to
+ * - `posts`, `bytes`: what the file holds;
+ * - `leftOut`: how many shared posts it lacks, because their files could not be fetched;
+ * - `lostFiles`: how many originals were no longer on this phone;
+ * - `listed`: whether the server could be asked for the posts shared from other phones.
+ */
+export async function exportPosts(account, path, { localOnly = false, ...transfer }) {
+  const { files } = account.devices;
+  const pause = createMeter(account, transfer);
+  const listed = !localOnly && (await fetchOwnPosts(account, pause));
+  const report = { posts: 0, leftOut: 0, lostFiles: 0, listed };
+  // Once the server is out of reach, waiting for it again for each file would take hours.
+  let reachable = listed;
+
+  let total = 0;
+  for await (const post of eachOwnPost(account)) {
+    total += weightOf(post);
+    await pause();
+  }
+  await requireRoom(files, total);
+  const advance = createMeter(account, transfer, total);
+
+  /** Resolves to the `{path, size}` of a file on this phone, or to null if it can't be had. */
+  async function obtain(post, file) {
+    if (!file.name && !(file.mediaKey && reachable)) return null;
+    try {
+      const source = await account.media.pathOf(post.id, file, { signal: transfer.signal });
+      const size = await files.size(source);
+      return size === null ? null : { path: source, size };
+    } catch (error) {
+      if (file.name || endsExport(error)) throw error;
+      if (error.kind === 'offline') reachable = false;
+      return null;
+    }
+  }
+
+  /** Half a post would, once imported, take the place of the whole one that the server has. */
+  async function canBeHad(post) {
+    for (const item of post.items.filter(({ kind, file }) => kind !== 'text' && !file)) {
+      if (!(await obtain(post, fileOf(item, 'full')))) return false;
+    }
+    return post.items.length > 0;
+  }
+
+  async function* copy(source, checksum) {
+    for await (const bytes of readPieces(files, source.path, source)) {
+      checksum.add(bytes);
+      await advance(bytes.length);
+      yield bytes;
+    }
+  }
+
+  /** Yields an item's files, then adds it to `exported` unless its main file is missing. */
+  async function* itemEntries(post, item, exported) {
+    const described = {};
+    for (const [variant, field] of item.kind === 'text' ? [] : Object.entries(FILE_FIELDS)) {
+      const file = fileOf(item, variant);
+      const source = await obtain(post, file);
+      if (!source && file.isPreview) break;
+      if (!source) return;
+      const stem = `${exported.length + 1}-${file.isPreview ? 'preview' : item.kind}`;
+      const name = `${stem}.${EXTENSIONS[file.mime]}`;
+      const checksum = createChecksum();
+      yield { name, input: copy(source, checksum) };
+      described[field] = { name, size: checksum.size, crc32: checksum.crc32 };
+    }
+    exported.push({ ...item, ...described });
+  }
+
+  async function* postEntries(post) {
+    const exported = [];
+    if (await canBeHad(post)) {
+      for (const item of post.items) yield* itemEntries(post, item, exported);
+    }
+    const missing = post.items.length - exported.length;
+    if (post.items.some((item) => item.file)) report.lostFiles += missing;
+    else if (missing || !exported.length) return void (report.leftOut += 1);
+    if (!exported.length) return;
+    report.posts += 1;
+    yield { name: POST_NAME, input: postJson(post, exported) };
+  }
+
+  async function* entries() {
+    for await (const post of eachOwnPost(account)) {
+      const folder = folderOf(post);
+      const lastModified = new Date(post.createdAt);
+      for await (const { name, input } of postEntries(post)) {
+        yield { name: `${folder}/${name}`, input, lastModified };
+      }
+      await advance(POST_BYTES);
+    }
+    yield { name: INDEX_NAME, input: indexJson(report.posts) };
+  }
+
+  const bytes = await writeZip(files, path, entries());
+  return { ...report, bytes };
+}
