@@ -1,3 +1,4 @@
+import { createArchive } from './archive/index.js';
 import { createChats } from './chats/index.js';
 import { createDrafts } from './drafts/index.js';
 import { createGroups } from './groups/index.js';
@@ -25,4 +26,5 @@ export const AREAS = {
   drafts: createDrafts,
   chats: createChats,
   notifications: createNotifications,
+  archive: createArchive,
 };

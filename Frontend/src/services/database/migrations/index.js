@@ -1,3 +1,4 @@
+import archive from './archive.js';
 import chats from './chats.js';
 import core from './core.js';
 import drafts from './drafts.js';
@@ -6,4 +7,4 @@ import people from './people.js';
 import posts from './posts.js';
 
 /** A database's version is how many of these it has run. Add to the end; never edit or reorder. */
-export const MIGRATIONS = [core, posts, people, media, drafts, chats];
+export const MIGRATIONS = [core, posts, people, media, drafts, chats, archive];
