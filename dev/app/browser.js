@@ -1,3 +1,4 @@
+import './coveredScreens.css';
 import { createBrowserDevices } from './devices/index.js';
 
 export { OnlyTab as Frame } from './OnlyTab.jsx';

@@ -5,7 +5,9 @@ import { Platform } from 'react-native';
 const ANDROID_14 = 34;
 
 export const screenshots = {
-  canDetect: Platform.OS !== 'android' || Platform.Version >= ANDROID_14,
+  get canDetect() {
+    return Platform.OS !== 'android' || Platform.Version >= ANDROID_14;
+  },
 
   subscribe(listener) {
     const subscription = ScreenCapture.addScreenshotListener(() => listener());

@@ -3,7 +3,7 @@
  * the app's, runs as it does on a phone. Tests steer the stand-ins through `phone`.
  */
 import 'react-native-gesture-handler/jestSetup.js';
-import { AppState, Linking, Platform } from 'react-native';
+import { AppState, Linking, Platform, UIManager } from 'react-native';
 import { ExpoAudio } from './native/audio.js';
 import { CameraView, ExpoCamera } from './native/camera.jsx';
 import { ExpoCrypto, ExpoCryptoAES } from './native/crypto.js';
@@ -62,6 +62,10 @@ Linking.addEventListener = addListener;
 Linking.getInitialURL = async () => phone.launchLink;
 Object.defineProperty(AppState, 'currentState', { get: () => phone.appState });
 Object.defineProperty(Platform, 'Version', { get: () => phone.systemVersion });
+// react-native-screens checks that its view is linked.
+UIManager.getViewManagerConfig.mockImplementation((name) =>
+  name === 'RNSScreen' ? {} : undefined,
+);
 
 beforeEach(() => phone.reset());
 afterAll(() => phone.erase());

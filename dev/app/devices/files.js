@@ -13,28 +13,26 @@ async function placeOf(path, options) {
   return { name: names.pop(), folder: await folderAt(names, options) };
 }
 
-async function fileAt(path, options) {
-  const { folder, name } = await placeOf(path, options);
-  return folder.getFileHandle(name, options);
-}
-
-const contentsOf = async (path) => (await fileAt(path)).getFile();
-
 const whenMissing = (fallback) => (error) => {
   if (['NotFoundError', 'TypeMismatchError'].includes(error.name)) return fallback;
   throw error;
 };
 
+function flagFullDisk(error) {
+  if (error.name !== 'QuotaExceededError') throw error;
+  throw Object.assign(new Error(error.message), { code: 'disk_full' });
+}
+
+let lastCall = Promise.resolve();
+
 /** One call at a time, because a file that is being written cannot be read, moved or removed. */
 const inTurn =
   (work) =>
-  (...args) =>
-    navigator.locks
-      .request('alcove-files', () => work(...args))
-      .catch((error) => {
-        if (error.name !== 'QuotaExceededError') throw error;
-        throw Object.assign(new Error(error.message), { code: 'disk_full' });
-      });
+  (...args) => {
+    const call = () => work(...args);
+    lastCall = lastCall.then(call, call);
+    return lastCall.catch(flagFullDisk);
+  };
 
 function createWriter() {
   const worker = new Worker(new URL('./writer.worker.js', window.location.href));
@@ -51,6 +49,18 @@ function createWriter() {
 export function createFiles() {
   const writeAt = createWriter();
   const addresses = new Map();
+  // Each step down a path is a trip to another process, so a file is looked up once.
+  const handles = new Map();
+
+  async function fileAt(path, options) {
+    if (!handles.has(path)) {
+      const { folder, name } = await placeOf(path, options);
+      handles.set(path, await folder.getFileHandle(name, options));
+    }
+    return handles.get(path);
+  }
+
+  const contentsOf = async (path) => (await fileAt(path)).getFile();
 
   // An address shows a file as it was, so it ends when the file changes.
   function revokeUnder(path) {
@@ -77,12 +87,14 @@ export function createFiles() {
     move: inTurn(async (from, to) => {
       const file = await fileAt(from);
       const { folder, name } = await placeOf(to, { create: true });
+      handles.clear();
       await file.move(folder, name);
       [from, to].forEach(revokeUnder);
     }),
 
     remove: inTurn(async (path) => {
       revokeUnder(path);
+      handles.clear();
       await placeOf(path)
         .then(({ folder, name }) => folder.removeEntry(name, { recursive: true }))
         .catch(whenMissing());
