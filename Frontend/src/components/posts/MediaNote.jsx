@@ -3,9 +3,12 @@ import { colors, radius, space } from '../../utils/theme.js';
 import { AppText } from '../common/AppText.jsx';
 import { Button } from '../common/Button.jsx';
 
+/** With no connection a download only waits, and then goes on by itself. */
+export const hasFailed = ({ error }) => Boolean(error) && error.kind !== 'offline';
+
 /** Says how far a file has come, or why it has not. */
 export function mediaStatus({ error, loading, progress }) {
-  if (error) return error.message;
+  if (error) return hasFailed({ error }) ? error.message : 'It will load when you’re back online.';
   return loading && progress > 0 ? `Loading… ${Math.floor(progress * 100)}%` : null;
 }
 
@@ -19,7 +22,7 @@ export function MediaNote({ source, onRetry }) {
         <AppText variant="small" style={styles.words}>
           {status}
         </AppText>
-        {source.error && onRetry ? (
+        {hasFailed(source) && onRetry ? (
           <Button small variant="secondary" label="Try again" onPress={onRetry} />
         ) : null}
       </View>

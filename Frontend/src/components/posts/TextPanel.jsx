@@ -1,8 +1,8 @@
-import { LinearGradient } from 'expo-linear-gradient';
 import { useState } from 'react';
 import { ScrollView, StyleSheet, Text, useWindowDimensions, View } from 'react-native';
 import { isRightToLeft } from '../../utils/direction.js';
 import { fonts, space, textColors } from '../../utils/theme.js';
+import { ColorWash } from '../capture/ColorWash.jsx';
 
 /** Font sizes for a line or two, a paragraph, and a page. */
 const SIZES = {
@@ -17,7 +17,7 @@ function lengthStep(text) {
   return text.length <= 280 ? 1 : 2;
 }
 
-const paletteOf = (bgColor) => textColors[bgColor] ?? textColors.slate;
+const knownColor = (name) => (textColors[name] ? name : 'slate');
 
 /** A few words are large and centred. A page of them is smaller, and lies the way it reads. */
 export function wordsStyle(text, bgColor, size = 'page') {
@@ -28,7 +28,7 @@ export function wordsStyle(text, bgColor, size = 'page') {
     fontFamily: fonts.serif,
     fontSize,
     lineHeight: Math.round(fontSize * LINE_HEIGHT[step]),
-    color: paletteOf(bgColor).ink,
+    color: textColors[knownColor(bgColor)].ink,
     textAlign: step < 2 ? 'center' : side,
   };
 }
@@ -54,12 +54,8 @@ export function TextPanel({ text, bgColor, size = 'page', overflow = 'grow', max
   );
 
   return (
-    <LinearGradient
-      colors={paletteOf(bgColor).stops}
-      start={{ x: 0.2, y: 0 }}
-      end={{ x: 0.8, y: 1 }}
-      style={[overflow === 'grow' ? styles.growing : StyleSheet.absoluteFill, style]}
-    >
+    <View style={[overflow === 'grow' ? styles.growing : StyleSheet.absoluteFill, style]}>
+      <ColorWash name={knownColor(bgColor)} />
       {overflow === 'scroll' ? (
         <ScrollView
           scrollEnabled={contentHeight > height + 1}
@@ -80,7 +76,7 @@ export function TextPanel({ text, bgColor, size = 'page', overflow = 'grow', max
           {words}
         </View>
       )}
-    </LinearGradient>
+    </View>
   );
 }
 

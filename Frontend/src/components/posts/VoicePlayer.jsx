@@ -6,7 +6,7 @@ import { usePlayerSync } from '../../hooks/usePlayerSync.js';
 import { colors, radius, space } from '../../utils/theme.js';
 import { clock } from '../../utils/time.js';
 import { AppText } from '../common/AppText.jsx';
-import { mediaStatus } from './MediaNote.jsx';
+import { hasFailed, mediaStatus } from './MediaNote.jsx';
 import { PlayButton } from './PlayButton.jsx';
 import { Scrubber } from './Scrubber.jsx';
 import { Waveform } from './Waveform.jsx';
@@ -30,7 +30,7 @@ function Sound({ playback }) {
 /** A voice clip as one row: Play, a waveform to scrub, and the time. */
 export function VoicePlayer({ postId, item, active, waveHeight, style }) {
   const playback = usePlayback(postId, item, active);
-  const { playing, position, duration, error } = playback;
+  const { playing, position, duration } = playback;
   const status = mediaStatus(playback);
 
   return (
@@ -46,7 +46,7 @@ export function VoicePlayer({ postId, item, active, waveHeight, style }) {
         </AppText>
       </View>
       {status ? (
-        <AppText variant="small" tone={error ? 'danger' : 'quiet'}>
+        <AppText variant="small" tone={hasFailed(playback) ? 'danger' : 'quiet'}>
           {status}
         </AppText>
       ) : null}
