@@ -74,7 +74,8 @@ export async function openLine(serverUrl) {
     source.on('message', (data) => {
       const frame = readFrame(from, String(data));
       frames.push(frame);
-      if (!strike(faults.frames, frame.text)) target.send(frame.text);
+      const copies = strike(faults.frames, frame.text)?.copies ?? 1;
+      for (let n = 0; n < copies; n++) target.send(frame.text);
     });
     source.on('close', () => target.close()).on('error', () => target.terminate());
   }
@@ -136,7 +137,12 @@ export async function openLine(serverUrl) {
       return { reached, release };
     },
 
-    loseNextFrame: (pattern) => void faults.frames.push({ pattern }),
+    loseNextFrame: (pattern) => void faults.frames.push({ pattern, copies: 0 }),
+    repeatNextFrame: (pattern) => void faults.frames.push({ pattern, copies: 2 }),
+
+    clearFaults() {
+      faults.requests.length = faults.frames.length = 0;
+    },
 
     close() {
       setConnected(false);

@@ -1,7 +1,7 @@
 import assert from 'node:assert/strict';
 import { afterEach, describe, test } from 'node:test';
 import { createPost, share } from '../../Backend/test/support/index.js';
-import { fileOf } from '../../Frontend/src/services/media/variants.js';
+import { fileOf } from '../../Frontend/src/utils/itemFiles.js';
 import { befriend, eventually, samples, worldForSuite } from '../support/index.js';
 
 const FEED = { list: 'feed' };

@@ -95,6 +95,21 @@ describe('sharing a post', () => {
     assert.equal(await sees(jonas, post), false);
   });
 
+  test('a share that was delayed on its way cannot land after the unshare', async () => {
+    const { maya, jonas, priya } = await circle();
+    const post = await maya.publish('Hello', [jonas]);
+    maya.line.clearLog();
+    maya.line.failNext(/^POST .*\/shares/);
+    await maya.share(post.id, [priya], { wait: false });
+    const { path, body, headers } = await eventually(() =>
+      maya.line.requests.find(({ status }) => status === 0),
+    );
+    await maya.account.sharing.unshare({ postId: post.id, userId: priya.id });
+    await eventually(() => maya.line.calls(/^DELETE/)[0]?.status);
+    await maya.api.post(path, JSON.parse(body), { 'idempotency-key': headers['idempotency-key'] });
+    assert.equal(await sees(priya, post), false);
+  });
+
   test('a refusal fails the post with its reason, and Retry shares it', async () => {
     const { maya, jonas } = await circle();
     for (const call of [/^POST \/posts$/, /^PUT \/media/, /^POST .*\/shares/]) {

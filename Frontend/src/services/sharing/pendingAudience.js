@@ -31,7 +31,7 @@ export function createPendingAudience(account) {
         userId: row.user_id,
         extendToFriends: Boolean(row.extended),
       }));
-      if (!recipients.length) return { granted: [], skipped: [] };
+      // Sent even for nobody: that uses up the key, so a delayed earlier try can no longer land.
       const { skipped } = await api.post(`/posts/${serverId}/shares`, { recipients }, config);
       return { granted: recipients.filter(({ userId }) => !skipped.includes(userId)), skipped };
     },
@@ -54,6 +54,7 @@ export function createPendingAudience(account) {
     async refused(tx, { postId, serverId, editId }, error) {
       const row = await findPost(tx, postId);
       if (row?.server_id !== serverId) return;
+      if (!(await tx.get(`SELECT 1 ${OF_EDIT}`, [postId, editId]))) return;
       if (row.state === 'uploading' || row.state === 'failed') {
         await updatePost(tx, postId, { state: 'failed', error: error.message, lane_turn: null });
         return;
