@@ -2,6 +2,7 @@ import { FlashList } from '@shopify/flash-list';
 import { StyleSheet, View } from 'react-native';
 import { useRefreshPeopleMutation } from '../../store/slices/people.js';
 import { space } from '../../utils/theme.js';
+import { ListCell } from '../common/ListCell.jsx';
 import { PullToRefresh } from '../common/PullToRefresh.jsx';
 
 const idOf = (row) => row.id;
@@ -14,6 +15,7 @@ export function PeopleList({ header, empty, ...list }) {
   return (
     <FlashList
       keyExtractor={idOf}
+      CellRendererComponent={ListCell}
       ListHeaderComponent={<View style={styles.header}>{header}</View>}
       ListEmptyComponent={empty}
       contentContainerStyle={styles.content}
