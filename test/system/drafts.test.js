@@ -213,3 +213,17 @@ test('a removal that arrives during Save does not take the post’s files', asyn
   await posts.removeDiscarded();
   assert.equal((await phone.stored()).length, 2);
 });
+
+test('a photo that kills the app twice waits to be asked, and is still there', async (t) => {
+  const phone = await capturingPhone(t);
+  let killed = freezeAt(phone.devices.images, 'toJpeg');
+  phone.pickPhotos(phone.temporary('picture'));
+  await killed;
+  await phone.restart({ prepare: ({ images }) => (killed = freezeAt(images, 'toJpeg')) });
+  await killed;
+
+  await phone.restart();
+  assert.match(await eventually(async () => (await phone.items())[0].problem), /keeps closing/);
+  await phone.drafts.retry();
+  assert.equal((await phone.items())[0].state, 'ready');
+});

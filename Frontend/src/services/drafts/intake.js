@@ -4,6 +4,8 @@ import { fileNamesFor } from './fileNames.js';
 import { createItemMaker } from './makeItem.js';
 import { Refusal } from './refusals.js';
 
+const MAX_KILLS = 2;
+
 /**
  * Stores captures one at a time, in the order they were made. Each is noted in the draft before
  * its file moves, and stays there until it is stored, refused or removed.
@@ -57,13 +59,21 @@ export function createIntake(account, entries) {
       }),
     );
 
-  const storeEach = (...states) =>
+  const forEachIn = (states, work) =>
     Promise.all(
       entries
         .all()
         .filter((entry) => states.includes(entry.state))
-        .map((entry) => store(entry.id)),
+        .map(work),
     );
+
+  /** A picture too large to decode kills the app, and must not do so again at every start. */
+  function resume({ id, state, kills: before = 0 }) {
+    const kills = state === 'storing' ? before + 1 : before;
+    if (kills < MAX_KILLS) return store(id, { kills });
+    const problem = 'Alcove keeps closing while it stores this. Try again, or remove it.';
+    return entries.update(id, { state: 'failed', kills, problem });
+  }
 
   return {
     add,
@@ -74,8 +84,8 @@ export function createIntake(account, entries) {
         ? Promise.all([store(entry.id, { source: first }), add(entry, others)])
         : entries.remove([entry.id]),
 
-    retry: () => storeEach('failed'),
-    resume: () => storeEach('failed', 'storing'),
+    retry: () => forEachIn(['failed'], ({ id }) => store(id)),
+    resume: () => forEachIn(['failed', 'storing'], resume),
 
     /** Runs `work` when no capture is half stored. */
     whenIdle: (work) => inTurn(work),
