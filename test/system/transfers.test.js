@@ -45,7 +45,7 @@ describe('transfers', { concurrency: 3 }, () => {
     const post = await maya.publish(video, [jonas]);
     assertIntact(await openFile(jonas, post, { onProgress: (done) => progress.push(done) }), video);
 
-    assert.equal(Math.max(...reads.calls.map((call) => call.arguments[2])), PIECE_BYTES);
+    assert.equal(Math.max(...reads.calls.map((call) => call.arguments[2])), MIB);
     assert.equal(Math.max(...writes.calls.map((call) => call.arguments[1].length)), PIECE_BYTES);
     const pieces = (spans) => spans.map(({ start, end }) => (end - start) / SEALED_PIECE_BYTES);
     assert.equal(pieces(partsSent(maya))[0], 1);

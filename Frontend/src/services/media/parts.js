@@ -6,10 +6,12 @@ import {
   sealedSize,
 } from '@alcove/common/sealedFormat.js';
 import { LARGEST_PART_PIECES } from './pace.js';
-import { damagedError } from './sealing.js';
+import { damagedError, plainSize } from './sealing.js';
 
-/** The cipher runs off the JavaScript thread, so a few pieces at once keep more cores at work. */
-const PIECES_AT_ONCE = 4;
+/** A phone reads on the JavaScript thread: 1 MiB is few enough calls, and still a short pause. */
+const PIECES_PER_READ = 4;
+/** The cipher runs off that thread, so one read is sealed while the next is made. */
+const READS_AT_ONCE = 2;
 
 /**
  * Returns `sealPart(offset, pieces)`, which gives that stretch of a file's sealed form.
@@ -18,16 +20,21 @@ const PIECES_AT_ONCE = 4;
 export function createPartSealer(files, sealer, { path, size }) {
   const total = sealedSize(size);
   const lastIndex = pieceCount(size) - 1;
-  const inTurn = pLimit(PIECES_AT_ONCE);
+  const inTurn = pLimit(READS_AT_ONCE);
   const buffers = [];
   let turn = 0;
 
-  async function sealPiece(index) {
-    const start = index * PIECE_BYTES;
-    const length = Math.min(PIECE_BYTES, size - start);
-    const bytes = await files.read(path, start, length);
+  /** Fills `target` with the sealed pieces from `firstIndex` on. */
+  async function fill(target, firstIndex) {
+    const length = plainSize(target.length);
+    const bytes = await files.read(path, firstIndex * PIECE_BYTES, length);
     if (bytes.length !== length) throw damagedError();
-    return sealer.seal(bytes, index, index === lastIndex);
+    const sealing = Array.from({ length: pieceCount(length) }, async (_, n) => {
+      const piece = bytes.subarray(n * PIECE_BYTES, (n + 1) * PIECE_BYTES);
+      const index = firstIndex + n;
+      target.set(await sealer.seal(piece, index, index === lastIndex), n * SEALED_PIECE_BYTES);
+    });
+    await Promise.all(sealing);
   }
 
   return async function sealPart(offset, pieces) {
@@ -35,9 +42,9 @@ export function createPartSealer(files, sealer, { path, size }) {
     buffers[turn] ??= new Uint8Array(Math.min(total, LARGEST_PART_PIECES * SEALED_PIECE_BYTES));
     const part = buffers[turn].subarray(0, Math.min(pieces * SEALED_PIECE_BYTES, total - offset));
     const filling = [];
-    for (let at = 0; at < part.length; at += SEALED_PIECE_BYTES) {
-      const index = (offset + at) / SEALED_PIECE_BYTES;
-      filling.push(inTurn(async () => part.set(await sealPiece(index), at)));
+    const step = PIECES_PER_READ * SEALED_PIECE_BYTES;
+    for (let at = 0; at < part.length; at += step) {
+      filling.push(inTurn(fill, part.subarray(at, at + step), (offset + at) / SEALED_PIECE_BYTES));
     }
     await Promise.all(filling);
     return part;
