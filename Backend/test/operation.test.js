@@ -1,9 +1,7 @@
 import assert from 'node:assert/strict';
-import { spawn } from 'node:child_process';
 import { randomBytes } from 'node:crypto';
 import { once } from 'node:events';
 import { describe, test } from 'node:test';
-import { fileURLToPath } from 'node:url';
 import { readSettings } from '../src/core/settings.js';
 import { createServer } from '../src/server.js';
 import {
@@ -15,22 +13,16 @@ import {
   postIdsAt,
   startServer,
 } from './support/index.js';
+import { spawnServer } from './support/process.js';
 import { serverFor, serverForSuite } from './support/suite.js';
 
-const MAIN = fileURLToPath(new URL('../src/main.js', import.meta.url));
 const healthOf = async (url) => (await fetch(`${url}/health`, { method: 'HEAD' })).status;
 const isFullHint = ({ topics }) => topics.length === 3;
 
 function runMain(t, env) {
-  const child = spawn(process.execPath, [MAIN], { env });
-  t.after(() => child.kill('SIGKILL'));
-  let output = '';
-  for (const stream of [child.stdout, child.stderr]) stream.on('data', (text) => (output += text));
-  return {
-    child,
-    listening: () => eventually(() => /listening at (http[^"]+)/.exec(output)?.[1]),
-    ended: once(child, 'close').then(([code]) => ({ code, output })),
-  };
+  const main = spawnServer(env);
+  t.after(main.kill);
+  return main;
 }
 
 describe('operation', () => {
