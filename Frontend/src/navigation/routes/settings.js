@@ -1,1 +1,3 @@
-export default [];
+import { SettingsScreen } from '../../screens/settings/SettingsScreen.jsx';
+
+export default [{ name: 'Settings', component: SettingsScreen }];
