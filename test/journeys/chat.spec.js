@@ -126,7 +126,11 @@ test('A long chat opens at its end and pages back to its start', async ({ open, 
   await tell(friend, member, ...numbered(12, 201));
   await expect(bubble(maya, 'Note 212')).toBeInViewport({ ratio: 1 });
 
+  // Note 73 is the oldest of the first page, and keeps its place as the next page comes in above.
   await page.mouse.move(195, 400);
+  await page.mouse.wheel(0, -10_000);
+  await expect(bubble(maya, 'Note 72')).toBeAttached();
+  await expect(bubble(maya, 'Note 73')).toBeInViewport();
   await expect(async () => {
     await page.mouse.wheel(0, -700);
     await expect(bubble(maya, 'Note 1')).toBeInViewport({ timeout: 50 });

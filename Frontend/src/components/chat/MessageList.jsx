@@ -5,6 +5,7 @@ import { StyleSheet, View } from 'react-native';
 import { useNow } from '../../hooks/useNow.js';
 import { colors, space } from '../../utils/theme.js';
 import { IconButton } from '../common/IconButton.jsx';
+import { ListCell } from '../common/ListCell.jsx';
 import { Bubble } from './Bubble.jsx';
 import { useFollowEnd } from './useFollowEnd.js';
 import { useMessageMenu } from './useMessageMenu.js';
@@ -41,6 +42,7 @@ export function MessageList({ messages, hasEarlier, name, header, onStartReached
         data={messages}
         keyExtractor={idOf}
         renderItem={renderItem}
+        CellRendererComponent={ListCell}
         ListHeaderComponent={header}
         maintainVisibleContentPosition={FROM_THE_BOTTOM}
         onStartReached={onStartReached}

@@ -9,6 +9,7 @@ import { ChatRow } from '../../components/chat/ChatRow.jsx';
 import { EmptyState } from '../../components/common/EmptyState.jsx';
 import { Header } from '../../components/common/Header.jsx';
 import { IconButton } from '../../components/common/IconButton.jsx';
+import { ListCell } from '../../components/common/ListCell.jsx';
 import { OfflineBanner } from '../../components/common/OfflineBanner.jsx';
 import { PullToRefresh } from '../../components/common/PullToRefresh.jsx';
 import { QueryState } from '../../components/common/QueryState.jsx';
@@ -51,6 +52,7 @@ export function ChatListScreen({ navigation }) {
             data={chats}
             keyExtractor={userIdOf}
             renderItem={({ item }) => <ChatRow chat={item} now={now} />}
+            CellRendererComponent={ListCell}
             ListHeaderComponent={<OfflineBanner style={styles.banner} />}
             ListEmptyComponent={settled || !online ? none : <Spinner />}
             maintainVisibleContentPosition={UNANCHORED}
