@@ -1,6 +1,7 @@
 import { createArchive } from './archive/index.js';
 import { createChats } from './chats/index.js';
 import { createDrafts } from './drafts/index.js';
+import { createFounders } from './founders/index.js';
 import { createGroups } from './groups/index.js';
 import { createInvites } from './invites/index.js';
 import { createLists } from './lists/index.js';
@@ -27,4 +28,5 @@ export const AREAS = {
   chats: createChats,
   notifications: createNotifications,
   archive: createArchive,
+  founders: createFounders,
 };
