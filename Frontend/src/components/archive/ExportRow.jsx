@@ -12,7 +12,7 @@ export function ExportRow({ signedOutId, label }) {
   const { system } = useDevices();
   const { confirm } = useDialogs();
   const [exportPosts] = useExportPostsMutation();
-  const job = useArchiveJob(exportPosts, (reason) => `Nothing was exported. ${reason}`);
+  const job = useArchiveJob(exportPosts, 'Nothing was exported.');
 
   async function start() {
     const made = await job.run({ signedOutId });

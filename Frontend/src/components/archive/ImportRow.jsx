@@ -8,7 +8,7 @@ import { describeImport } from './words.js';
 export function ImportRow() {
   const { picker } = useDevices();
   const [importPosts] = useImportPostsMutation();
-  const job = useArchiveJob(importPosts, (reason) => `Nothing was imported. ${reason}`);
+  const job = useArchiveJob(importPosts, 'Nothing was imported.');
 
   async function start() {
     const picked = await picker.archive();

@@ -1,11 +1,13 @@
 import { useEffect, useRef, useState } from 'react';
+import { useToast } from '../../hooks/useToast.js';
 
 /**
  * Runs a long mutation behind an ArchiveRow. `job.run(arg)` resolves to its data, or to null if it
  * failed or was cancelled, and only once the progress sheet has gone: on iOS that sheet would cover
  * the system's own.
  */
-export function useArchiveJob(mutate, describeFailure) {
+export function useArchiveJob(mutate, failure) {
+  const toast = useToast();
   const [working, setWorking] = useState(false);
   const [percent, setPercent] = useState(null);
   const [outcome, setOutcome] = useState(null);
@@ -25,7 +27,9 @@ export function useArchiveJob(mutate, describeFailure) {
     setWorking(false);
     await gone;
     if (error && error.kind !== 'cancelled') {
-      setOutcome({ tone: 'danger', text: describeFailure(error.message) });
+      setOutcome({ tone: 'danger', text: `${failure} ${error.message}` });
+      // The line under the row may be scrolled out of sight.
+      toast(failure, 'danger');
     }
     return data ?? null;
   }

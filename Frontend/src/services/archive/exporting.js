@@ -1,5 +1,6 @@
 import { fileOf } from '../../utils/itemFiles.js';
 import { EXTENSIONS } from '../media/fileTypes.js';
+import { askPatiently } from './asking.js';
 import { FILE_FIELDS, INDEX_NAME, POST_NAME, folderOf, indexJson, postJson } from './format.js';
 import { eachOwnPost, fetchOwnPosts } from './ownPosts.js';
 import { createChecksum, createMeter, readPieces } from './pieces.js';
@@ -25,8 +26,9 @@ const endsExport = ({ kind, code }) =>
  */
 export async function exportPosts(account, path, { localOnly = false, ...transfer }) {
   const { files } = account.devices;
+  const { signal } = transfer;
   const pause = createMeter(account, transfer);
-  const listed = !localOnly && (await fetchOwnPosts(account, pause));
+  const listed = !localOnly && (await fetchOwnPosts(account, signal));
   const report = { posts: 0, leftOut: 0, lostFiles: 0, listed };
   // Once the server is out of reach, waiting for it again for each file would take hours.
   let reachable = listed;
@@ -43,7 +45,8 @@ export async function exportPosts(account, path, { localOnly = false, ...transfe
   async function obtain(post, file) {
     if (!file.name && !(file.mediaKey && reachable)) return null;
     try {
-      const source = await account.media.pathOf(post.id, file, { signal: transfer.signal });
+      const locate = () => account.media.pathOf(post.id, file, { signal });
+      const source = await askPatiently(account, locate, signal);
       const size = await files.size(source);
       return size === null ? null : { path: source, size };
     } catch (error) {

@@ -92,7 +92,7 @@ export async function importPosts(account, path, transfer) {
   if (!total) return report;
   await requireRoom(files, total);
   // A post that friends can still see must not come back reading Private.
-  await fetchOwnPosts(account, pause);
+  await fetchOwnPosts(account, transfer.signal);
 
   const advance = createMeter(account, transfer, total);
   for await (const { copies } of staging.each()) {

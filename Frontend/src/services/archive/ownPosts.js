@@ -1,5 +1,6 @@
 import { LIMITS } from '@alcove/common/limits.js';
 import { isPassing } from '../errors.js';
+import { askPatiently } from './asking.js';
 
 const PAGE = 200;
 
@@ -19,16 +20,14 @@ export async function* eachOwnPost(account) {
 }
 
 /** Learns of the posts shared from other phones. Resolves to false if the server could not say. */
-export async function fetchOwnPosts(account, advance) {
+export async function fetchOwnPosts(account, signal) {
   if (!account.connection.online) return false;
   let cursor;
+  const nextPage = () =>
+    account.posts.fetchPage('/posts', { cursor, limit: LIMITS.pageMax }, (_tx, page) => page.next);
   try {
-    do {
-      await advance();
-      await account.posts.fetchPage('/posts', { cursor, limit: LIMITS.pageMax }, (_tx, page) => {
-        cursor = page.next;
-      });
-    } while (cursor);
+    do cursor = await askPatiently(account, nextPage, signal);
+    while (cursor);
     return true;
   } catch (error) {
     if (isPassing(error)) return false;

@@ -8,7 +8,7 @@ export const notZipError = () =>
   new AppError('not_an_export', 'This is not a ZIP file. Choose the one that Alcove exported.');
 
 export const foreignError = () =>
-  new AppError('not_an_export', 'This ZIP is not an Alcove export: it has no alcove.json of ours.');
+  new AppError('not_an_export', 'This ZIP is not an Alcove export, or has lost its alcove.json.');
 
 export const cutError = () =>
   new AppError('archive_cut', 'This ZIP is cut short. Copy or download it again, to the end.');

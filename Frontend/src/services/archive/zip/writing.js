@@ -49,5 +49,5 @@ export async function writeZip(files, path, entries) {
   }
   const size = await output.end();
   if (count >= MAX_16) await addLargeCount(files, path, size, count);
-  return size;
+  return files.size(path);
 }
