@@ -65,8 +65,9 @@ export function usePersonActions(user) {
   };
 
   const lifting = action('Unblock', Undo2, unblock);
+  const unmuting = action('Unmute', Bell, unmute);
   const actions = [
-    muted ? action('Unmute', Bell, unmute) : action('Mute', BellOff, mute),
+    muted ? unmuting : action('Mute', BellOff, mute),
     friend && action('Unfriend', UserRoundMinus, unfriend, offerToCloseLinks),
     blocked ? lifting : action('Block', Ban, block),
   ];
@@ -77,5 +78,6 @@ export function usePersonActions(user) {
     muted: Boolean(muted),
     actions: isSomeoneElse ? actions.filter(Boolean) : [],
     unblock: lifting.onPress,
+    unmute: unmuting.onPress,
   };
 }

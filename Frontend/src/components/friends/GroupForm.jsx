@@ -1,9 +1,9 @@
 import { LIMITS } from '@alcove/common/limits.js';
-import { useNavigation, usePreventRemove } from '@react-navigation/native';
 import Trash from 'lucide-react-native/icons/trash';
 import { useCallback, useRef } from 'react';
 import { StyleSheet } from 'react-native';
 import { useDialogs } from '../../context/DialogsContext.js';
+import { useDiscardGuard } from '../../hooks/useDiscardGuard.js';
 import { useDeleteGroupMutation } from '../../store/slices/groups.js';
 import { usePeopleQuery } from '../../store/slices/people.js';
 import { Button } from '../common/Button.jsx';
@@ -18,14 +18,6 @@ import { friendCount } from '../sharing/words.js';
 import { FriendList } from './FriendList.jsx';
 import { useGroupDraft } from './useGroupDraft.js';
 
-const DISCARD_QUESTION = {
-  title: 'Discard your changes?',
-  body: 'What you changed here has not been saved.',
-  action: 'Discard',
-  cancel: 'Keep editing',
-  danger: true,
-};
-
 const deleteQuestion = ({ name }) => ({
   title: `Delete ${name}?`,
   body: 'Only the group goes. Its people stay your friends, and keep seeing what you shared with them.',
@@ -35,22 +27,12 @@ const deleteQuestion = ({ name }) => ({
 
 /** A group's name and friends. Without `group`, a new one. */
 export function GroupForm({ group }) {
-  const navigation = useNavigation();
   const { confirm } = useDialogs();
   const people = usePeopleQuery();
   const [remove] = useDeleteGroupMutation();
   const { members, tick, ...draft } = useGroupDraft(group);
   const list = useRef(null);
-  const finished = useRef(false);
-
-  usePreventRemove(draft.edited, async ({ data }) => {
-    if (finished.current || (await confirm(DISCARD_QUESTION))) navigation.dispatch(data.action);
-  });
-
-  function finish() {
-    finished.current = true;
-    navigation.goBack();
-  }
+  const finish = useDiscardGuard(draft.edited);
 
   async function save() {
     if (await draft.save()) finish();

@@ -31,6 +31,7 @@ export function createSnapshot(account, { path, topics, empty = [], fromReply, e
     });
 
   return {
+    refresh,
     start: () => void sync.on('people', refresh),
     forget: (tx) => tx.run('DELETE FROM snapshots WHERE path = ?', [path]),
 
