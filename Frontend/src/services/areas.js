@@ -9,7 +9,9 @@ import { createMedia } from './media/index.js';
 import { createNotifications } from './notifications/index.js';
 import { createPeople } from './people/index.js';
 import { createPosts } from './posts/index.js';
+import { createReports } from './reports/index.js';
 import { createScreenshots } from './screenshots/index.js';
+import { createSettings } from './settings/index.js';
 import { createSharing } from './sharing/index.js';
 import { createUsers } from './users/index.js';
 
@@ -29,4 +31,6 @@ export const AREAS = {
   notifications: createNotifications,
   archive: createArchive,
   founders: createFounders,
+  settings: createSettings,
+  reports: createReports,
 };
