@@ -23,7 +23,7 @@ describe('Idempotency-Key', () => {
     const path = `/posts/${(await createPost(ann)).id}/shares`;
     await ann.ok.post(path, shareBody([ben, stranger]), keyed('share'));
     await ann.ok.delete(`${path}/${ben.id}`);
-    assert.deepEqual(await ann.ok.post(path, shareBody([ben]), keyed('share')), {
+    assert.deepEqual(await ann.ok.post(path, shareBody([stranger, ben]), keyed('share')), {
       shares: [],
       skipped: [stranger.id],
     });

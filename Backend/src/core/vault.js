@@ -11,6 +11,16 @@ const CIPHER = 'aes-256-gcm';
 const IV_BYTES = 12;
 const TAG_BYTES = 16;
 
+/** Opens IV, ciphertext and tag, or throws if any of them or the label was altered. */
+export function decrypt(key, label, bytes) {
+  const decipher = createDecipheriv(CIPHER, key, bytes.subarray(0, IV_BYTES))
+    .setAAD(Buffer.from(label))
+    .setAuthTag(bytes.subarray(-TAG_BYTES));
+  const plain = decipher.update(bytes.subarray(IV_BYTES, -TAG_BYTES));
+  decipher.final();
+  return plain;
+}
+
 /**
  * Everything done with the master key. A wrapped value is the text `<key id>:<base64>`.
  * Its `label` says what it is and whose, so that it does not open when copied to another row.
@@ -35,13 +45,7 @@ export function createVault(masterKey) {
     unwrap(label, wrapped) {
       const [wrappedBy, base64] = wrapped.split(':');
       if (wrappedBy !== keyId) throw new Error(`This value needs master key ${wrappedBy}.`);
-      const bytes = Buffer.from(base64, 'base64');
-      const decipher = createDecipheriv(CIPHER, wrappingKey, bytes.subarray(0, IV_BYTES))
-        .setAAD(Buffer.from(label))
-        .setAuthTag(bytes.subarray(-TAG_BYTES));
-      const plain = decipher.update(bytes.subarray(IV_BYTES, -TAG_BYTES));
-      decipher.final();
-      return plain.toString('utf8');
+      return decrypt(wrappingKey, label, Buffer.from(base64, 'base64')).toString('utf8');
     },
 
     /** A keyed hash: lets a row be found by a value that the database alone cannot guess. */

@@ -16,9 +16,18 @@ export async function replace(db, addressHash, codeHash, { minutes, sendsPerHour
 export const uncountSend = (db, addressHash) =>
   db.run('UPDATE address_codes SET sends = sends - 1 WHERE address_hash = $1', [addressHash]);
 
+/** Puts back what `lock` gave before a code that never went out, unless a newer one has come. */
+export const restore = (db, addressHash, unsentHash, { codeHash, expiresAt, tries }) =>
+  db.run(
+    `UPDATE address_codes SET code_hash = $3, expires_at = $4, tries = tries + $5
+     WHERE address_hash = $1 AND code_hash = $2`,
+    [addressHash, unsentHash, codeHash, expiresAt, tries],
+  );
+
 export const lock = (tx, addressHash) =>
   tx.row(
     `SELECT CASE WHEN expires_at > now() THEN code_hash END AS "codeHash", tries,
+            expires_at AS "expiresAt",
             CASE WHEN failures_until > now() THEN failures ELSE 0 END AS failures
      FROM address_codes WHERE address_hash = $1 FOR UPDATE`,
     [addressHash],
@@ -41,3 +50,6 @@ export const removeExpired = (db) =>
   db.run(
     'DELETE FROM address_codes WHERE greatest(expires_at, sends_until, failures_until) < now()',
   );
+
+export const remove = (tx, addressHash) =>
+  tx.run('DELETE FROM address_codes WHERE address_hash = $1', [addressHash]);

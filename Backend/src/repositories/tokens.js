@@ -1,11 +1,12 @@
 const IS_LIVE = `last_used_at > now() - interval '90 days'`;
 
+/** The lock keeps a sign-in that overlaps a suspension from leaving a live token behind. */
 export const add = (db, accountId, hash, deviceName) =>
-  db.run('INSERT INTO tokens (account_id, hash, device_name) VALUES ($1, $2, $3)', [
-    accountId,
-    hash,
-    deviceName,
-  ]);
+  db.run(
+    `INSERT INTO tokens (account_id, hash, device_name)
+     SELECT id, $2, $3 FROM accounts WHERE id = $1 AND suspended_at IS NULL FOR SHARE`,
+    [accountId, hash, deviceName],
+  );
 
 export const findLive = (db, hash) =>
   db.row(
@@ -26,3 +27,15 @@ export const remove = (db, accountId, id) =>
   db.column('DELETE FROM tokens WHERE account_id = $1 AND id = $2 RETURNING id', [accountId, id]);
 
 export const removeIdle = (db) => db.column(`DELETE FROM tokens WHERE NOT ${IS_LIVE} RETURNING id`);
+
+export const removeAll = (db, accountId) =>
+  db.column('DELETE FROM tokens WHERE account_id = $1 RETURNING id', [accountId]);
+
+export const listDevices = (db, accountId, currentId) =>
+  db.rows(
+    `SELECT id, device_name AS name, id = $2 AS "isCurrent",
+            created_at AS "signedInAt", last_used_at AS "lastUsedAt"
+     FROM tokens WHERE account_id = $1 AND ${IS_LIVE}
+     ORDER BY "isCurrent" DESC, last_used_at DESC, id`,
+    [accountId, currentId],
+  );

@@ -19,6 +19,10 @@ export default function createGroups({ db, events }) {
   return {
     list: (ownerId) => groups.list(db, ownerId),
 
+    /** The answer to a repeated write: the group as it is now, or with no one in it once it is gone. */
+    describe: async (tx, ownerId, { id, name }) =>
+      (await groups.find(tx, ownerId, id)) ?? { id, name, memberIds: [] },
+
     async create(tx, ownerId, { id = randomUUID(), name, memberIds }) {
       await beginEdit(tx, ownerId);
       if (!(await groups.add(tx, ownerId, id, name))) {

@@ -39,7 +39,9 @@ export default function createThreads({ db, events, hooks, services }) {
 
   return {
     own,
-    between,
+
+    describe: async (tx, memberId, threadId) =>
+      between(tx, memberId, (await own(tx, memberId, threadId)).partnerId),
 
     async open(tx, memberId, otherId) {
       await services.users.lockPair(tx, memberId, otherId, 'message').catch((error) => {

@@ -13,19 +13,26 @@ const group = z.object({
 
 export default async function groupRoutes(app) {
   const { groups } = app.context.services;
+  const withoutMembers = {
+    keep: ({ id, name }) => ({ id, name }),
+    replay: (tx, { memberId }, kept) => groups.describe(tx, memberId, kept),
+  };
 
   app.get('/groups', async ({ memberId }) => ({ groups: await groups.list(memberId) }));
 
   app.post(
     '/groups',
     { bodyLimit, schema: { body: group.extend({ id: uuid.optional() }) } },
-    writing((tx, { memberId, body }) => groups.create(tx, memberId, body)),
+    writing((tx, { memberId, body }) => groups.create(tx, memberId, body), withoutMembers),
   );
 
   app.patch(
     '/groups/:id',
     { bodyLimit, schema: { params: ids('id'), body: group.partial() } },
-    writing((tx, { memberId, params, body }) => groups.update(tx, memberId, params.id, body)),
+    writing(
+      (tx, { memberId, params, body }) => groups.update(tx, memberId, params.id, body),
+      withoutMembers,
+    ),
   );
 
   app.delete(

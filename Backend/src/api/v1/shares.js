@@ -1,3 +1,4 @@
+import { hash } from 'node:crypto';
 import { LIMITS } from '@alcove/common/limits.js';
 import { z } from 'zod';
 import { ids, uuid } from '../schemas.js';
@@ -5,6 +6,14 @@ import { writing } from '../writing.js';
 
 const recipient = z.object({ userId: uuid, extendToFriends: z.boolean().default(false) });
 const audience = z.object({ recipients: z.array(recipient).max(LIMITS.recipientsPerCall) });
+
+/** Those skipped are kept by digest, because an id would outlive a deleted account. */
+const digest = (userId) => hash('sha256', userId, 'base64url');
+
+function skippedAmong({ recipients }, digests = []) {
+  const named = new Map(recipients.map(({ userId }) => [digest(userId), userId]));
+  return digests.flatMap((kept) => named.get(kept) ?? []);
+}
 
 export default async function shareRoutes(app) {
   const { shares } = app.context.services;
@@ -19,8 +28,9 @@ export default async function shareRoutes(app) {
     writing(
       (tx, { memberId, params, body }) => shares.put(tx, memberId, params.id, body.recipients),
       {
-        keep: ({ skipped }) => (skipped.length ? skipped : undefined),
-        replay: (tx, { params }, skipped) => shares.describe(tx, params.id, skipped),
+        keep: ({ skipped }) => (skipped.length ? skipped.map(digest) : undefined),
+        replay: (tx, { params, body }, digests) =>
+          shares.describe(tx, params.id, skippedAmong(body, digests)),
       },
     ),
   );

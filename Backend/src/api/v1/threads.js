@@ -21,8 +21,8 @@ export default async function threadRoutes(app) {
     '/threads',
     { schema: { body: ids('userId') } },
     writing((tx, { memberId, body }) => threads.open(tx, memberId, body.userId), {
-      keep: ({ user }) => user.id,
-      replay: (tx, { memberId }, userId) => threads.between(tx, memberId, userId),
+      keep: ({ id }) => id,
+      replay: (tx, { memberId }, id) => threads.describe(tx, memberId, id),
     }),
   );
 
