@@ -21,6 +21,7 @@ export const LIMITS = {
   voiceSeconds: 600,
   fileBytes: 200 * MIB,
   manifestBytes: 128 * KIB,
+  founders: 100_000,
   pageDefault: 30,
   pageMax: 100,
   visibleIds: 1000,
