@@ -2,6 +2,7 @@ import { join } from 'node:path';
 import { createMailer } from '../Backend/src/core/mailer.js';
 import { readSettings } from '../Backend/src/core/settings.js';
 import { createServer } from '../Backend/src/server.js';
+import { sandboxStores } from './sandboxStore/stores.js';
 
 /** The real server, handed stand-ins for what a developer's computer lacks. */
 export function createDevServer({ options, database, mailbox, onText }) {
@@ -29,5 +30,6 @@ export function createDevServer({ options, database, mailbox, onText }) {
     settings,
     mailer: createMailer(settings),
     sms: { send: async (message) => onText(message) },
+    stores: sandboxStores,
   });
 }

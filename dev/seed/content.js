@@ -13,6 +13,8 @@ export const MEMBERS = [
   { username: 'amara', displayName: 'Amara Okafor', note: 'waiting for Maya to accept' },
 ];
 
+export const FOUNDERS = ['amara', 'jonas'];
+
 export const FRIENDSHIPS = [
   ['maya', 'jonas'],
   ['maya', 'priya'],

@@ -9,7 +9,17 @@ import { createSession } from '../../Frontend/src/services/session.js';
 import { createNodeDevices } from '../node/devices.js';
 import { signInByMail, syncAll } from '../node/steps.js';
 import { addSamplePost } from '../samples/index.js';
-import { FRIENDSHIPS, GROUPS, MEMBERS, MESSAGES, POSTS, REQUESTS, emailOf } from './content.js';
+import { createSandboxBilling } from '../sandboxStore/billing.js';
+import {
+  FOUNDERS,
+  FRIENDSHIPS,
+  GROUPS,
+  MEMBERS,
+  MESSAGES,
+  POSTS,
+  REQUESTS,
+  emailOf,
+} from './content.js';
 
 const HOUR_MS = 3_600_000;
 
@@ -18,6 +28,11 @@ async function ask({ people, outbox }, other) {
   if ([...friends, ...outgoing].some(({ user }) => user?.id === other.id)) return;
   await people.request({ userId: other.id, username: other.me().username });
   await outbox.flush();
+}
+
+async function subscribe({ me, founders, devices }) {
+  if (!me().isFounder) await founders.subscribe(createSandboxBilling(devices));
+  if (!me().isFounder) throw new Error('A sample purchase did not reach the server.');
 }
 
 async function addGroup(accounts, { owner, name, members }) {
@@ -52,6 +67,7 @@ async function publish(accounts, { owner, hoursAgo, to, link, items }, index) {
 
 async function addContent(accounts) {
   const syncEveryone = () => Promise.all(Object.values(accounts).map(syncAll));
+  for (const name of FOUNDERS) await subscribe(accounts[name]);
   // Requests that cross become a friendship.
   const crossing = FRIENDSHIPS.flatMap((pair) => [pair, pair.toReversed()]);
   for (const [from, to] of [...crossing, ...REQUESTS]) await ask(accounts[from], accounts[to]);

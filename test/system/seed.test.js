@@ -4,13 +4,14 @@ import { tmpdir } from 'node:os';
 import { join } from 'node:path';
 import { describe, it, mock } from 'node:test';
 import { ITEM_KINDS } from '@alcove/common/names.js';
+import { sandboxStores } from '../../dev/sandboxStore/stores.js';
 import { MEMBERS, POSTS, emailOf } from '../../dev/seed/content.js';
 import { seed } from '../../dev/seed/index.js';
 import { worldForSuite } from '../support/index.js';
 import { openLine } from '../support/line.js';
 
 describe('the sample content', () => {
-  const world = worldForSuite();
+  const world = worldForSuite({ stores: sandboxStores });
 
   it('is added exactly once, wherever earlier runs stopped', async (t) => {
     const folder = await mkdtemp(join(tmpdir(), 'alcove-seed-'));
@@ -45,6 +46,10 @@ describe('the sample content', () => {
     );
     assert.deepEqual(usernames(friends), ['jonas', 'priya', 'tomas']);
     assert.deepEqual(usernames(incoming), ['amara']);
+    assert.deepEqual(
+      (await maya.account.founders.wall()).founders.map(({ displayName }) => displayName),
+      ['Amara Okafor', 'Jonas Weber'],
+    );
     assert.equal(await maya.account.chats.unreadCount(), 3);
     assert.deepEqual(
       (await maya.account.groups.list()).map(({ memberIds }) => memberIds.length),

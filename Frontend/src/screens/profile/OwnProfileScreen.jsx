@@ -11,6 +11,7 @@ import { Header } from '../../components/common/Header.jsx';
 import { IconButton } from '../../components/common/IconButton.jsx';
 import { OfflineBanner } from '../../components/common/OfflineBanner.jsx';
 import { Screen } from '../../components/common/Screen.jsx';
+import { FounderLinks } from '../../components/founders/FounderLinks.jsx';
 import { PostGrid } from '../../components/posts/PostGrid.jsx';
 import { ProfileHeading } from '../../components/profile/ProfileHeading.jsx';
 import { selectMe } from '../../store/slices/session.js';
@@ -56,6 +57,7 @@ export function OwnProfileScreen({ navigation, back = false }) {
           <View style={styles.top}>
             <OfflineBanner />
             <ProfileHeading user={me} />
+            <FounderLinks isFounder={me.isFounder} />
             <ChipTabs tabs={TABS} value={list} onChange={setList} />
           </View>
         }

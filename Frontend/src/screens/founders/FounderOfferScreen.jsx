@@ -1,0 +1,55 @@
+import Info from 'lucide-react-native/icons/info';
+import UsersRound from 'lucide-react-native/icons/users-round';
+import { useSelector } from 'react-redux';
+import { Header } from '../../components/common/Header.jsx';
+import { Notice } from '../../components/common/Notice.jsx';
+import { QueryState } from '../../components/common/QueryState.jsx';
+import { Screen } from '../../components/common/Screen.jsx';
+import { Benefits } from '../../components/founders/Benefits.jsx';
+import { OfferActions } from '../../components/founders/OfferActions.jsx';
+import { OfferHeading } from '../../components/founders/OfferHeading.jsx';
+import { OfferTerms } from '../../components/founders/OfferTerms.jsx';
+import { PurchaseNotice } from '../../components/founders/PurchaseNotice.jsx';
+import { ALL_PLACES, grouped } from '../../components/founders/words.js';
+import { useFounderOfferQuery, usePurchaseProgressQuery } from '../../store/slices/founders.js';
+import { selectMe, selectOnline } from '../../store/slices/session.js';
+
+const NOT_ON_SALE = 'This version of Alcove cannot take subscriptions. Everything else is free.';
+
+export function FounderOfferScreen({ navigation }) {
+  const me = useSelector(selectMe);
+  // The argument only makes it ask again when the connection comes back.
+  const query = useFounderOfferQuery(useSelector(selectOnline));
+  const { data: progress } = usePurchaseProgressQuery();
+  const header = <Header title={me.isFounder ? 'Your subscription' : 'Founder offer'} back />;
+
+  if (!query.data || !progress?.standing) {
+    return (
+      <Screen scroll header={header}>
+        {progress?.unsent ? <PurchaseNotice progress={progress} /> : null}
+        <QueryState query={{ ...query, data: undefined }} />
+      </Screen>
+    );
+  }
+
+  const { price, canRestore } = query.data;
+  const { standing } = progress;
+  const isEligible = me.isFounder || standing.open;
+  const mayBuy = me.isFounder ? standing.subscription?.status === 'expired' : standing.open;
+  const actions = <OfferActions price={mayBuy ? price : null} progress={progress} />;
+
+  return (
+    <Screen scroll header={header} footer={canRestore ? actions : null}>
+      <OfferHeading me={me} standing={standing} />
+      {mayBuy && !price ? <Notice tone="info" icon={Info} text={NOT_ON_SALE} /> : null}
+      {isEligible ? <Benefits /> : null}
+      <Notice
+        tone="founder"
+        icon={UsersRound}
+        text={`See the Wall: ${grouped(standing.total)} of ${ALL_PLACES}`}
+        onPress={() => navigation.navigate('FoundersWall')}
+      />
+      {isEligible && price ? <OfferTerms price={price} /> : null}
+    </Screen>
+  );
+}

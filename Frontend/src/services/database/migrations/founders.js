@@ -1,0 +1,3 @@
+export default `
+CREATE TABLE unsent_receipts (position INTEGER PRIMARY KEY, proof TEXT NOT NULL UNIQUE);
+`;
