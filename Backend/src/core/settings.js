@@ -67,6 +67,17 @@ const variables = z.object({
     .default('info'),
 });
 
+const s3Variables = z.object({
+  S3_ENDPOINT: webAddress.refine(
+    (text) => !URL.canParse(text) || new URL(text).href === `${new URL(text).origin}/`,
+    'must name only the host and port, with no bucket or keys',
+  ),
+  S3_BUCKET: z.string().regex(/^[a-z\d][a-z\d.-]{1,61}[a-z\d]$/, 'must be the name of a bucket'),
+  S3_ACCESS_KEY_ID: z.string(),
+  S3_SECRET_ACCESS_KEY: z.string(),
+  S3_REGION: z.string().default('us-east-1'),
+});
+
 /** Checks environment variables against a zod object, and names every one that is wrong. */
 export function readVariables(schema, env) {
   const given = Object.fromEntries(
@@ -78,6 +89,19 @@ export function readVariables(schema, env) {
     ({ path: [name], message }) => `${name} ${given[name] ? message : 'is required'}.`,
   );
   throw new StartupError(faults.join('\n'));
+}
+
+/** Any one of these settings asks for all, so that a slip cannot send files to a local folder. */
+export function readS3Settings(env) {
+  if (!Object.keys(s3Variables.shape).some((name) => env[name]?.trim())) return null;
+  const values = readVariables(s3Variables, env);
+  return {
+    endpoint: new URL(values.S3_ENDPOINT).origin,
+    bucket: values.S3_BUCKET,
+    accessKeyId: values.S3_ACCESS_KEY_ID,
+    secretAccessKey: values.S3_SECRET_ACCESS_KEY,
+    region: values.S3_REGION,
+  };
 }
 
 export function readSettings(env) {
@@ -94,6 +118,7 @@ export function readSettings(env) {
     iosAppUrl: values.IOS_APP_URL ?? null,
     androidAppUrl: values.ANDROID_APP_URL ?? null,
     mediaDir: path.resolve(values.MEDIA_DIR),
+    s3: readS3Settings(env),
     mediaQuotaBytes: values.MEDIA_QUOTA_MB * 1024 ** 2,
     host: values.HOST,
     port: values.PORT,

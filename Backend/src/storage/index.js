@@ -1,5 +1,6 @@
 import { StartupError } from '../core/errors.js';
 import { openFolderStore } from './folder.js';
+import { openS3Store } from './s3.js';
 
 /**
  * Opens the place where sealed bytes are kept. A store holds parts, each named by `{postId, id}`,
@@ -8,7 +9,9 @@ import { openFolderStore } from './folder.js';
  * - `read(part, start, end)` yields the bytes before `end`. A chunk is valid until the next.
  * - `remove(part)` and `removePost(postId)` also succeed when there is nothing to remove.
  */
-export const openStore = (settings) =>
-  openFolderStore(settings.mediaDir).catch((cause) => {
-    throw new StartupError(`MEDIA_DIR cannot be written to: ${cause.code}.`, { cause });
+export const openStore = ({ s3, mediaDir }) =>
+  (s3 ? openS3Store(s3) : openFolderStore(mediaDir)).catch((cause) => {
+    const fault = s3 ? 'S3_BUCKET cannot be read at S3_ENDPOINT' : 'MEDIA_DIR cannot be written to';
+    const code = [cause.code, cause.cause?.code].find((value) => typeof value === 'string');
+    throw new StartupError(`${fault}: ${code ?? cause.message}.`, { cause });
   });
