@@ -19,8 +19,19 @@ function describeError(error) {
   };
 }
 
+const dropLine = () => undefined;
+
+/**
+ * On a full disk pino's own writer would stop the server. This one loses the lines that do not fit,
+ * since there is nowhere left to report them, and carries on once there is room.
+ */
+function standardOutput() {
+  if (!process.stdout.listeners('error').includes(dropLine)) process.stdout.on('error', dropLine);
+  return process.stdout;
+}
+
 /** Always give `log.error({err}, 'what failed')` its text, or pino uses the error's message. */
-export const createLog = (level, stream) =>
+export const createLog = (level, stream = standardOutput()) =>
   pino(
     {
       level,

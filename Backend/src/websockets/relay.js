@@ -1,9 +1,9 @@
 import { createAdapter } from '@socket.io/postgres-adapter';
 import { createPool } from '../core/database.js';
+import { watchForGaps } from './gaps.js';
 
 const EVENT = 'deliveries';
 const GATHER_MS = 25;
-const PEER_CHECK_MS = 1000;
 
 const ping = (connection) => connection.query('');
 
@@ -15,10 +15,14 @@ const ping = (connection) => connection.query('');
 export function createRelay(io, { settings, vault, log }, { onDelivery, onGap }) {
   // One connection listens. The other does all the rest, which keeps batches in order.
   const pool = createPool(settings.databaseUrl, 2, log);
+  const gaps = watchForGaps({
+    pool,
+    log,
+    onGap,
+    countProcesses: () => io.sockets.adapter.serverCount(),
+    warnPeers: () => send({ gap: true }),
+  });
   let listening;
-  let wasCutOff = false;
-  let hasGap = false;
-  let processCount = 1;
   let batch = [];
   let timer;
 
@@ -26,27 +30,24 @@ export function createRelay(io, { settings, vault, log }, { onDelivery, onGap })
     // After a failure the adapter tries again for ever, which would keep a closed server alive.
     if (pool.ending) return new Promise(() => {});
     const client = await pool.connect();
-    // The adapter reconnects by itself, but never hands a dead connection back.
-    client.once('end', () => {
-      wasCutOff = true;
+    await gaps.listenOn(client).catch((error) => {
       client.release(true);
+      throw error;
     });
-    hasGap ||= wasCutOff;
-    return client;
+    // The adapter reconnects by itself, but never hands a dead connection back.
+    return client.once('end', () => client.release(true));
   }
 
-  async function checkForGap() {
-    const count = await io.sockets.adapter.serverCount();
-    // A process that is gone may have committed writes that it never announced.
-    const mustCatchUp = hasGap || count < processCount;
-    processCount = count;
-    hasGap = false;
-    try {
-      if (mustCatchUp) await onGap();
-    } catch (err) {
-      hasGap = true;
-      log.warn({ err }, 'catching up failed');
-    }
+  // The adapter says nothing of a batch that it could not publish.
+  const query = (...statement) =>
+    pool.query(...statement).catch((error) => {
+      gaps.failedToSend();
+      throw error;
+    });
+
+  function errorHandler(err) {
+    gaps.failedToHear();
+    if (!pool.ending) log.warn({ err }, 'relay failed');
   }
 
   function flush() {
@@ -56,27 +57,30 @@ export function createRelay(io, { settings, vault, log }, { onDelivery, onGap })
     batch = [];
   }
 
-  io.adapter(
-    createAdapter(
-      { query: (...query) => pool.query(...query), connect: () => (listening = connectListener()) },
-      { errorHandler: (err) => pool.ending || log.warn({ err }, 'relay failed') },
-    ),
-  );
+  function send(delivery) {
+    if (batch.push(delivery) === 1) timer = setTimeout(flush, GATHER_MS);
+  }
+
+  const receive = (delivery) => (delivery.gap ? gaps.failedToHear() : onDelivery(delivery));
+
+  const connect = () => (listening = connectListener());
+  io.adapter(createAdapter({ query, connect }, { errorHandler }));
   io.on(EVENT, (wrapped) =>
-    JSON.parse(vault.unwrap(EVENT, Buffer.from(wrapped).toString())).forEach(onDelivery),
+    JSON.parse(vault.unwrap(EVENT, Buffer.from(wrapped).toString())).forEach(receive),
   );
-  const peerCheck = setInterval(checkForGap, PEER_CHECK_MS);
+
+  /** The adapter asks to listen as soon as it has a connection, so a later statement waits for it. */
+  const ready = () => Promise.allSettled([listening.then(ping)]);
 
   return {
-    send(delivery) {
-      if (batch.push(delivery) === 1) timer = setTimeout(flush, GATHER_MS);
-    },
+    send,
+    ready,
 
     /** Sends what is waiting. Call it before closing Socket.IO, and `close` after. */
     async drain() {
-      clearInterval(peerCheck);
+      await gaps.stop();
       flush();
-      await Promise.allSettled([listening.then(ping)]);
+      await ready();
       // A batch takes two statements, and each turn in the pool's queue waits for one of them.
       await Promise.allSettled([ping(pool).then(() => ping(pool))]);
     },

@@ -62,6 +62,8 @@ export async function createSockets(context) {
     dropSignedOut([socket]).catch(() => socket.conn.close());
   });
 
+  await relay.ready();
+
   return {
     events: createEvents((delivery) => {
       deliverHere(delivery);

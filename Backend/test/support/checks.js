@@ -9,6 +9,10 @@ export async function assertRefused(call, status, code) {
   return reply.body.error;
 }
 
+export const healthOf = async (url) => (await fetch(`${url}/health`, { method: 'HEAD' })).status;
+
+export const isFullHint = ({ topics }) => topics.length === 3;
+
 export const idsOf = (things) => things.map(({ id }) => id);
 
 export const postIdsAt = async (member, path) => idsOf((await member.ok.get(path)).posts);
