@@ -1,3 +1,4 @@
+import { setMaxListeners } from 'node:events';
 import fs from 'node:fs';
 import { join } from 'node:path';
 import { createLinks } from '../app/devices/links.js';
@@ -5,6 +6,9 @@ import { crypto } from './crypto.js';
 import { createDatabase } from './database.js';
 import { createFiles } from './files.js';
 import { transport } from './transport.js';
+
+// Every call in flight listens to its account's signal, and Node takes more than ten for a leak.
+setMaxListeners(100);
 
 function createKeyValueFile(file) {
   const load = () => (fs.existsSync(file) ? JSON.parse(fs.readFileSync(file, 'utf8')) : {});
