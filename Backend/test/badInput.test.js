@@ -3,119 +3,60 @@ import { randomUUID } from 'node:crypto';
 import { describe, test } from 'node:test';
 import { API_PREFIX, EVENTS } from '@alcove/common/names.js';
 import fc from 'fast-check';
-import { assertRefused, createLinkedPost, postBody, signIn } from './support/index.js';
-import { seeded, serverForSuite } from './support/suite.js';
+import { readEvents, readRoutes } from '../../dev/apiDocs/surface.js';
+import {
+  assertRefused,
+  createClient,
+  createLinkedPost,
+  postBody,
+  signIn,
+} from './support/index.js';
+import { anyCall, junk, nearly } from './support/junk.js';
+import { openPut } from './support/media.js';
+import { seeded, serverFor, serverForSuite } from './support/suite.js';
 
-const NO_ID = '00000000-0000-0000-0000-000000000000';
-const junk = fc.oneof(
-  fc.constantFrom(
-    ...[
-      '',
-      ' ',
-      'a\0b',
-      'a\ud800b',
-      "'; DROP TABLE users; --",
-      '{a,b}',
-      'x'.repeat(5000),
-      `${NO_ID}\0`,
-    ],
-    ...[
-      '2023-02-30T00:00:00.000Z',
-      '0000-01-01T00:00:00.000Z',
-      '9999-12-31T23:59:59.999-23:59',
-      'infinity',
-    ],
-    ...[
-      `2023-13-01T00:00:00.000Z_${NO_ID}`,
-      `0000-01-01T00:00:00.000Z_${NO_ID}`,
-      `9999-12-31T23:59:59.999Z_${NO_ID}`,
-    ],
-    ...[null, true, -1, 1.5, 2 ** 31, 1e308, [], [null], {}, { length: 1e9 }, { toString: 1 }],
-  ),
-  fc.jsonValue({ maxDepth: 2 }),
-  fc.string({ unit: 'binary' }),
-);
+const [routes, events] = [await readRoutes(), await readEvents()];
+const apiRoutes = routes.filter(({ path }) => path.startsWith(API_PREFIX));
+const withAnyIds = (path) => path.replace(/{\w+}/g, randomUUID());
 
-/** Mostly right, so that one wrong part gets past the others' checks and as deep as it can. */
-function nearly(schema, known, name) {
-  return fc.oneof(
-    { weight: 4, arbitrary: plausible(schema, known, name) },
-    { weight: 1, arbitrary: junk },
-  );
-}
-
-function plausible(schema, known, name) {
-  if (schema.properties) {
-    const fields = Object.entries(schema.properties).map(([key, part]) => [
-      key,
-      nearly(part, known, key),
-    ]);
-    return fc.record(Object.fromEntries(fields), { requiredKeys: schema.required ?? [] });
-  }
-  if (schema.items) return fc.array(nearly(schema.items, known, name), { maxLength: 3 });
-  if (schema.enum) return fc.constantFrom(...schema.enum);
-  if (schema.format === 'uuid') return fc.oneof(fc.constantFrom(...known.ids), fc.uuid());
-  if (schema.type === 'boolean') return fc.boolean();
-  if (schema.type === 'integer') return fc.nat(100);
-  return name in known.fields ? fc.constant(known.fields[name]) : fc.string();
-}
-
-const inUrl = (value) =>
-  encodeURIComponent((typeof value === 'string' ? value : JSON.stringify(value)).toWellFormed());
-
-function anyCall({ path, parameters = [], requestBody }, known) {
-  const partsIn = (place) => {
-    const parts = parameters.filter((parameter) => parameter.in === place);
-    return plausible(
-      {
-        properties: Object.fromEntries(parts.map(({ name, schema }) => [name, schema])),
-        required: parts.filter(({ required }) => required).map(({ name }) => name),
-      },
-      known,
-    );
+/** A member who has one of everything, so that nearly right input reaches real rows. */
+async function createScene(server) {
+  const { owner, friend, hop, post, friendship } = await createLinkedPost(server);
+  const thread = await owner.ok.post('/threads', { userId: friend.id });
+  const group = await owner.ok.post('/groups', { name: 'Close', memberIds: [friend.id] });
+  const token = (await hop.ok.get('/invite')).url.split('/').at(-1);
+  const { mediaKey } = post.items[0];
+  const idIn = {
+    posts: post.id,
+    threads: thread.id,
+    groups: group.id,
+    friendships: friendship,
+    users: friend.id,
   };
-  const bodySchema = requestBody?.content['application/json']?.schema;
-  return fc
-    .tuple(
-      partsIn('path'),
-      partsIn('query'),
-      bodySchema ? nearly(bodySchema, known) : fc.constant(undefined),
-    )
-    .map(([params, query, body]) => {
-      const search = Object.entries(query).map(([name, value]) => `${name}=${inUrl(value)}`);
-      return {
-        url: `${path.replace(/{(\w+)}/g, (_, name) => inUrl(params[name]))}?${search.join('&')}`,
-        body,
-      };
-    });
+  const fields = {
+    ...postBody(),
+    ...{ email: owner.email, code: '123456', username: hop.username, token, inviteToken: token },
+    ...{ postId: post.id, threadId: thread.id, userId: friend.id, mediaKey },
+  };
+  return {
+    owner,
+    knownTo: ({ path = '' }) => ({
+      ids: [owner.id, hop.id, mediaKey, ...Object.values(idIn)],
+      fields: { ...fields, id: idIn[/(\w+)\/{id}/.exec(path)?.[1]] },
+    }),
+    /** A call that happens to be right may sign the member out, unfriend or delete the post. */
+    isIntact: async () => (await owner.get(`/posts/${post.id}/shares`)).body.shares?.length > 0,
+  };
 }
 
 describe('bad input', () => {
   const server = serverForSuite();
 
-  async function registeredRoutes() {
-    const { paths } = await server.anonymous.ok.get('/openapi.json');
-    const routes = Object.entries(paths)
-      .filter(([path]) => path.startsWith(API_PREFIX))
-      .flatMap(([path, methods]) =>
-        Object.entries(methods).map(([method, route]) => ({
-          ...route,
-          path,
-          method: method.toUpperCase(),
-        })),
-      );
-    assert.ok(routes.length > 40);
-    return routes;
-  }
-
-  const withAnyIds = (path) => path.replace(/{\w+}/g, randomUUID());
-
   test('every route but a named few needs a token and a profile', async () => {
     const newcomer = await signIn(server, 'newcomer@example.com');
     const beforeOnboarding = ['POST /users', 'POST /auth/sign-out'];
     const open = [];
-    for (const { method, path } of await registeredRoutes()) {
-      const name = `${method} ${path.slice(API_PREFIX.length)}`;
+    for (const { name, method, path } of apiRoutes) {
       if ((await server.anonymous.call(method, withAnyIds(path))).status !== 401) open.push(name);
       else if (!beforeOnboarding.includes(name))
         await assertRefused(newcomer.call(method, withAnyIds(path)), 403);
@@ -128,25 +69,55 @@ describe('bad input', () => {
     ]);
   });
 
-  test('wrong types, NUL bytes and broken dates, cursors and ids never give a 500', async () => {
+  test('wrong types, NUL bytes and broken dates, cursors, ids and headers never give a 500', async () => {
     let scene;
-    for (const route of await registeredRoutes()) {
-      // A call that happens to be right may sign the member out or delete the post.
-      const isIntact = scene && (await scene.owner.get(`/posts/${scene.post.id}`)).status === 200;
-      if (!isIntact) scene = await createLinkedPost(server);
-      const { owner, friend, hop, post, friendship } = scene;
-      const known = {
-        ids: [owner.id, friend.id, hop.id, post.id, post.items[0].mediaKey, friendship],
-        fields: { ...postBody(), email: owner.email, code: '123456', username: hop.username },
-      };
-
-      async function send({ url, body }) {
-        const reply = await owner.call(route.method, url, body);
-        assert.ok(reply.status < 500, `${route.method} ${route.path} gave ${reply.status}`);
+    for (const route of apiRoutes) {
+      if (!(await scene?.isIntact())) scene = await createScene(server);
+      async function send({ url, body, headers }) {
+        const bytes = route.name.startsWith('PUT /media') ? Buffer.alloc(1) : undefined;
+        const reply = await scene.owner.call(route.method, url, bytes ?? body, headers);
+        assert.ok(reply.status < 500, `${route.name} gave ${reply.status}`);
         if (reply.status >= 400) await assertRefused(reply, reply.status);
       }
-      const takesInput = route.parameters?.length || route.requestBody;
-      await fc.assert(fc.asyncProperty(anyCall(route, known), send), seeded(takesInput ? 60 : 1));
+      const takesInput =
+        route.body || route.path.includes('{') || Object.keys(route.query.properties).length;
+      const calls = anyCall(route, scene.knownTo(route));
+      await fc.assert(fc.asyncProperty(calls, send), seeded(takesInput ? 40 : 3));
+    }
+  });
+
+  test('nor do they on the pages outside the API', async () => {
+    for (const route of routes.filter((each) => !apiRoutes.includes(each))) {
+      async function send({ url, headers }) {
+        const reply = await fetch(server.url + url, { headers });
+        await reply.arrayBuffer();
+        assert.ok(reply.status < 500, `${route.name} gave ${reply.status}`);
+      }
+      await fc.assert(fc.asyncProperty(anyCall(route, { fields: {} }), send), seeded(40));
+    }
+  });
+
+  test('every route and event is held to its stated limits', async (t) => {
+    let member;
+    for (const { name, method, path, bytes, perMinute, body } of apiRoutes) {
+      if ((await member?.get('/users/me'))?.status !== 200) member = await server.member();
+      const { headers } = await member.call(method, withAnyIds(path));
+      const allowed = perMinute * server.env.RATE_LIMIT_FACTOR;
+      assert.equal(Number(headers.get('x-ratelimit-limit')), allowed, name);
+      if (!body) continue;
+      const oversized = { 'content-type': 'application/json', 'content-length': bytes + 1 };
+      const address = withAnyIds(path).slice(API_PREFIX.length);
+      await assertRefused(openPut(server, member, address, oversized, method).reply, 413);
+    }
+
+    const factor = 1 / 128;
+    const strict = await serverFor(t, { beside: server, env: { RATE_LIMIT_FACTOR: `${factor}` } });
+    for (const { name, perMinute, bytes } of events) {
+      const socket = await (await strict.member()).connect();
+      const refusal = async () => (await socket.emitWithAck(name, {})).error.code;
+      for (let n = 0; n < perMinute * factor; n += 1) assert.equal(await refusal(), 'bad_input');
+      assert.equal(await refusal(), 'too_fast');
+      await assert.rejects(socket.emitWithAck(name, 'x'.repeat(bytes)), /disconnected/);
     }
   });
 
@@ -172,20 +143,31 @@ describe('bad input', () => {
     }
   });
 
-  test('junk on the socket is refused, and the socket stays open', async () => {
-    const socket = await (await server.member()).connect();
+  test('nearly right and unknown socket events are answered, and the socket stays open', async () => {
+    const scene = await createScene(server);
+    const socket = await scene.owner.connect();
+    const outcomes = new Set();
     async function send(event, payload) {
       const { error } = await socket.emitWithAck(event, payload);
-      assert.notEqual(error.code, 'internal');
+      assert.ok(!['internal', 'unavailable'].includes(error?.code), error?.code);
+      outcomes.add(`${event} ${error ? 'refused' : 'taken'}`);
     }
-    await fc.assert(
-      fc.asyncProperty(
-        fc.constantFrom(...Object.values(EVENTS), 'error', 'constructor'),
-        junk,
-        send,
-      ),
-      seeded(200),
-    );
+
+    for (const event of events) {
+      const payloads = nearly(event.body, scene.knownTo(event));
+      await fc.assert(fc.asyncProperty(fc.constant(event.name), payloads, send), seeded(200));
+      assert.ok(outcomes.has(`${event.name} taken`) && outcomes.has(`${event.name} refused`));
+    }
+    outcomes.clear();
+    const anyName = fc.constantFrom(...Object.values(EVENTS), 'error', 'constructor');
+    await fc.assert(fc.asyncProperty(anyName, junk, send), seeded(200));
+    assert.ok([...outcomes].every((outcome) => outcome.endsWith('refused')));
     assert.ok(socket.connected);
+  });
+
+  test('a handshake with junk for a token is refused', async () => {
+    const connect = (token) =>
+      assert.rejects(createClient(server.url, token).connect(), ({ data }) => data.status === 401);
+    await fc.assert(fc.asyncProperty(junk, connect), seeded(40));
   });
 });

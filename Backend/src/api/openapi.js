@@ -3,7 +3,7 @@ import swagger from '@fastify/swagger';
 import { z } from 'zod';
 import { DEFAULT_PER_MINUTE } from './guards.js';
 
-const toJsonSchema = (schema) =>
+export const toJsonSchema = (schema) =>
   z.toJSONSchema(schema, { io: 'input', target: 'openapi-3.0', unrepresentable: 'any' });
 
 /** Publishes every route's input, size limit and rate limit, read from the routes themselves. */
@@ -16,6 +16,7 @@ export async function addOpenApi(app) {
         ...schema,
         ...Object.fromEntries(parts.map((part) => [part, toJsonSchema(schema[part])])),
         security: route.config?.access === 'public' ? [] : [{ token: [] }],
+        'x-access': route.config?.access ?? 'member',
         'x-calls-per-minute': route.config?.perMinute ?? DEFAULT_PER_MINUTE,
         'x-body-bytes': route.bodyLimit ?? app.initialConfig.bodyLimit,
       },

@@ -1,6 +1,6 @@
 import { createAdapter } from '@socket.io/postgres-adapter';
 import { createPool } from '../core/database.js';
-import { watchForGaps } from './gaps.js';
+import { watchForGaps } from '../core/gaps.js';
 
 const EVENT = 'deliveries';
 const GATHER_MS = 25;

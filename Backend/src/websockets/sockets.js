@@ -5,7 +5,7 @@ import { createEvents } from './events.js';
 import { createRelay } from './relay.js';
 import { createCounter, createDispatcher } from './requests.js';
 
-const MAX_EVENT_BYTES = 128 * 1024;
+export const MAX_EVENT_BYTES = 128 * 1024;
 const CONNECTIONS_PER_MINUTE = 240;
 
 /** A socket signs in at the handshake, and joins one room named by its member and one by its token. */

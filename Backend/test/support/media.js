@@ -29,9 +29,9 @@ export async function beginUpload(owner, size) {
 }
 
 /** A PUT whose body the test writes at its own pace. `reply` has status 0 if the connection broke. */
-export function openPut({ url }, member, address, headers) {
+export function openPut({ url }, member, address, headers, method = 'PUT') {
   const request = http.request(url + API_PREFIX + address, {
-    method: 'PUT',
+    method,
     agent: new http.Agent({ keepAlive: true }),
     headers: {
       authorization: `Bearer ${member.token}`,

@@ -1,0 +1,26 @@
+const FORMATS = { uuid: 'id', byte: 'base64', 'date-time': 'ISO time' };
+
+export const counted = (number) => number.toLocaleString('en-US');
+
+function describeType(schema) {
+  const { type, format, pattern, maxLength, minimum, maximum, maxItems, items } = schema;
+  const upTo = (most) => (most ? ` of up to ${counted(most)}` : '');
+  if (schema.enum) return schema.enum.map((value) => `\`${value}\``).join(' or ');
+  if (type === 'object') return `{${describeFields(schema).join('; ')}}`;
+  if (type === 'array') return `list${upTo(maxItems)}, each ${describeType(items)}`;
+  if (type === 'integer') return `${counted(minimum)} to ${counted(maximum)}`;
+  if (type !== 'string') return type;
+  return (
+    FORMATS[format] ?? (pattern ? `text that matches \`${pattern}\`` : `text${upTo(maxLength)}`)
+  );
+}
+
+/** One line of Markdown for each field of an object's JSON Schema. */
+export const describeFields = ({ properties = {}, required = [] } = {}) =>
+  Object.entries(properties).map(([name, field]) =>
+    [
+      `\`${name}${required.includes(name) ? '' : '?'}\` ${describeType(field)}`,
+      field.nullable ? ' or null' : '',
+      'default' in field ? `, default ${field.default}` : '',
+    ].join(''),
+  );
