@@ -96,7 +96,7 @@ describe('founders', () => {
     await buy(leaver, purchase);
     await assertRefused(send(returner, purchase), 400, 'other_account');
 
-    await server.database.query('DELETE FROM accounts WHERE id = $1', [leaver.id]);
+    await leaver.ok.delete('/users/me');
     await assertRefused(send(returner, purchase), 409, 'purchase_spent');
     assert.equal((await buy(returner)).user.founderNumber, 2);
     assert.deepEqual(await wallOf(returner), [

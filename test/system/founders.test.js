@@ -46,7 +46,7 @@ describe('a founder purchase on the phone', () => {
     await eventually(() => maya.line.calls(SENDING).some(({ status }) => status === 400));
     assert.equal((await progressOf(maya)).unsent, true);
     const offer = await maya.account.founders.offer(createSandboxBilling(maya.devices));
-    assert.equal(offer.price, null);
+    assert.deepEqual(offer, { canRestore: true });
 
     Object.assign(stores, sandboxStores);
     await maya.restart();
@@ -62,12 +62,20 @@ describe('a founder purchase on the phone', () => {
     assert.equal((await maya.api.ok.get('/founders/me')).subscription.status, 'active');
   });
 
+  it('still offers Restore when the store gives no price', async () => {
+    const maya = await world.phone('Maya');
+    const getOffer = () => Promise.reject(new Error('SKErrorDomain 0'));
+    const { storeProblem, ...offer } = await maya.account.founders.offer({ getOffer });
+    assert.match(storeProblem, /did not give a price/);
+    assert.deepEqual(offer, { canRestore: true });
+  });
+
   it('drops another member’s receipt, and says why', async () => {
     const [maya, jonas] = await world.phones('Maya', 'Jonas');
     const mayas = await createSandboxBilling(maya.devices).subscribe({ accountId: maya.id });
     await jonas.account.founders.restore({ restore: async () => mayas });
     const { unsent, outcome, problem } = await progressOf(jonas);
-    assert.deepEqual([unsent, outcome, jonas.account.me().isFounder], [false, 'failed', false]);
+    assert.deepEqual([unsent, outcome, jonas.account.me().isFounder], [false, 'refused', false]);
     assert.match(problem, /not bought for this Alcove account/);
   });
 

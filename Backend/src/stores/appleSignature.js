@@ -5,7 +5,7 @@ import { compactVerify, decodeJwt, decodeProtectedHeader } from 'jose';
 import { z } from 'zod';
 
 /** Apple's root also vouches for every developer's keys. These extensions mark the store's own. */
-export const PURPOSES = {
+const PURPOSES = {
   receiptSigning: '1.2.840.113635.100.6.11.1',
   developerRelations: '1.2.840.113635.100.6.2.1',
 };

@@ -4,7 +4,7 @@ import { space } from '../../utils/theme.js';
 import { Button } from '../common/Button.jsx';
 import { PurchaseNotice } from './PurchaseNotice.jsx';
 
-/** price: null when there is nothing for this member to buy. */
+/** price: absent when there is nothing for this member to buy. */
 export function OfferActions({ price, progress }) {
   const [subscribe, { isLoading: subscribing }] = useSubscribeMutation();
   const [restore, { isLoading: restoring }] = useRestorePurchaseMutation();

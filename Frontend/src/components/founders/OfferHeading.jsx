@@ -1,8 +1,10 @@
+import Star from 'lucide-react-native/icons/star';
 import { StyleSheet, View } from 'react-native';
 import { fonts, space } from '../../utils/theme.js';
 import { AppText } from '../common/AppText.jsx';
 import { Avatar } from '../common/Avatar.jsx';
-import { headline } from './words.js';
+import { Disc } from '../common/Disc.jsx';
+import { headline, TALL_DIGITS } from './words.js';
 
 /** While numbers are left, the member sees their own picture as it would look with the badge. */
 export function OfferHeading({ me, standing }) {
@@ -10,11 +12,15 @@ export function OfferHeading({ me, standing }) {
   return (
     <View aria-live="polite" style={styles.heading}>
       <View aria-hidden={!me.isFounder}>
-        <Avatar user={{ ...me, isFounder: me.isFounder || standing.open }} size={72} />
+        {me.isFounder || standing.open ? (
+          <Avatar user={{ ...me, isFounder: true }} size={72} />
+        ) : (
+          <Disc icon={Star} size={72} />
+        )}
       </View>
       <AppText role="heading" variant="title" align="center">
         {lead}{' '}
-        <AppText variant="title" tone="founder" style={styles.stress}>
+        <AppText variant="title" tone="founder" style={[styles.stress, TALL_DIGITS]}>
           {stress}
         </AppText>
       </AppText>

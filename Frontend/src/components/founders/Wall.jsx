@@ -12,7 +12,7 @@ import { QueryState } from '../common/QueryState.jsx';
 import { Spinner } from '../common/Spinner.jsx';
 import { useWall } from './useWall.js';
 import { WallRow } from './WallRow.jsx';
-import { ALL_PLACES, grouped } from './words.js';
+import { ALL_PLACES, grouped, TALL_DIGITS } from './words.js';
 
 const SCREENS_AHEAD = 4;
 const keyOf = ({ number }) => String(number);
@@ -20,7 +20,7 @@ const keyOf = ({ number }) => String(number);
 function Count({ total }) {
   return (
     <Card tone="founder" style={styles.count}>
-      <AppText role="heading" variant="title">
+      <AppText role="heading" variant="title" style={TALL_DIGITS}>
         <AppText variant="title" tone="founder">
           {grouped(total)}
         </AppText>

@@ -5,6 +5,9 @@ export const grouped = (number) => String(number).replace(/\B(?=(\d{3})+$)/g, ',
 
 export const ALL_PLACES = grouped(LIMITS.founders);
 
+/** The serif's own 0 looks like its o. */
+export const TALL_DIGITS = { fontVariant: ['lining-nums'] };
+
 const FOUNDER_BODIES = {
   active: 'Thank you for backing Alcove. Your subscription is active.',
   grace:
@@ -30,7 +33,7 @@ export function headline({ isFounder, founderNumber }, { open, subscription }) {
   }
   return {
     lead: 'Be one of',
-    stress: `the first ${ALL_PLACES}`,
+    stress: `the\u00A0first\u00A0${ALL_PLACES}`,
     body: 'Founders pay for Alcove, so that sharing stays free for everyone.',
   };
 }

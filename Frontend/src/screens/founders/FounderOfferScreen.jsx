@@ -1,6 +1,8 @@
 import Info from 'lucide-react-native/icons/info';
 import UsersRound from 'lucide-react-native/icons/users-round';
+import { StyleSheet } from 'react-native';
 import { useSelector } from 'react-redux';
+import { Button } from '../../components/common/Button.jsx';
 import { Header } from '../../components/common/Header.jsx';
 import { Notice } from '../../components/common/Notice.jsx';
 import { QueryState } from '../../components/common/QueryState.jsx';
@@ -13,6 +15,7 @@ import { PurchaseNotice } from '../../components/founders/PurchaseNotice.jsx';
 import { ALL_PLACES, grouped } from '../../components/founders/words.js';
 import { useFounderOfferQuery, usePurchaseProgressQuery } from '../../store/slices/founders.js';
 import { selectMe, selectOnline } from '../../store/slices/session.js';
+import { colors } from '../../utils/theme.js';
 
 const NOT_ON_SALE = 'This version of Alcove cannot take subscriptions. Everything else is free.';
 
@@ -32,16 +35,34 @@ export function FounderOfferScreen({ navigation }) {
     );
   }
 
-  const { price, canRestore } = query.data;
+  const { price, storeProblem, canRestore } = query.data;
   const { standing } = progress;
   const isEligible = me.isFounder || standing.open;
   const mayBuy = me.isFounder ? standing.subscription?.status === 'expired' : standing.open;
   const actions = <OfferActions price={mayBuy ? price : null} progress={progress} />;
 
   return (
-    <Screen scroll header={header} footer={canRestore ? actions : null}>
+    <Screen
+      scroll
+      header={header}
+      footer={canRestore ? actions : null}
+      contentStyle={!isEligible && styles.centred}
+      footerStyle={styles.footer}
+    >
       <OfferHeading me={me} standing={standing} />
-      {mayBuy && !price ? <Notice tone="info" icon={Info} text={NOT_ON_SALE} /> : null}
+      {mayBuy && !price ? (
+        <Notice tone="info" icon={Info} text={storeProblem ?? NOT_ON_SALE}>
+          {storeProblem ? (
+            <Button
+              small
+              variant="secondary"
+              label="Try again"
+              loading={query.isFetching}
+              onPress={() => query.refetch()}
+            />
+          ) : null}
+        </Notice>
+      ) : null}
       {isEligible ? <Benefits /> : null}
       <Notice
         tone="founder"
@@ -53,3 +74,8 @@ export function FounderOfferScreen({ navigation }) {
     </Screen>
   );
 }
+
+const styles = StyleSheet.create({
+  centred: { justifyContent: 'center' },
+  footer: { borderTopWidth: 1, borderTopColor: colors.hairline },
+});

@@ -2,6 +2,9 @@ import { LIMITS } from '@alcove/common/limits.js';
 import { askStore } from './billing.js';
 import { createReceipts, TOPIC } from './receipts.js';
 
+/** Outcomes that still hold when the offer is next opened. */
+const LASTING = ['pending', 'refused'];
+
 /** The founder subscription and the Wall. Calls that need the store are handed a Billing. */
 export function createFounders(account) {
   const { id: accountId, api, sync } = account;
@@ -26,11 +29,11 @@ export function createFounders(account) {
     async onAccepted({ user }) {
       await account.setMe(user);
       if (known.standing) await fetchStanding();
-      if (known.outcome === 'pending') conclude(null);
+      if (LASTING.includes(known.outcome)) conclude(null);
     },
     onRefused(error) {
       if (error.code === 'purchase_pending') conclude('pending');
-      else conclude('failed', error.message);
+      else conclude('refused', error.message);
       if (error.code === 'window_closed') account.background(fetchStanding());
     },
   });
@@ -63,16 +66,19 @@ export function createFounders(account) {
   return {
     start: () => void sync.on('people', receipts.sendAll),
 
-    /** `outcome` is cancelled, pending, failed (with a `problem`), restored, none or null. */
+    /** `outcome` is null, cancelled, pending, restored, none, or failed or refused with a `problem`. */
     progress: async () => ({ unsent: await receipts.anyUnsent(), ...known }),
 
-    /** `price` is null if there is no Billing, or if the server could not check its receipts. */
+    /** There is no `price` without a Billing, or if the server could not check its receipts. */
     async offer(billing) {
-      const { stores, open } = await fetchStanding();
-      const canRestore = Boolean(billing);
-      if (!billing || !(open || account.me().isFounder)) return { price: null, canRestore };
-      const { store, price } = await askStore(billing, 'getOffer');
-      return { price: stores.includes(store) ? price : null, canRestore };
+      if (!LASTING.includes(known.outcome)) conclude(null);
+      const { stores } = await fetchStanding();
+      if (!billing) return { canRestore: false };
+      const quote = await askStore(billing, 'getOffer').then(
+        ({ store, price }) => stores.includes(store) && { price },
+        (error) => ({ storeProblem: error.message }),
+      );
+      return { canRestore: true, ...quote };
     },
 
     /** Asks the server first, so that nobody pays for a number that has gone. */
