@@ -67,3 +67,9 @@ export const cancelId = (tx, memberId, id) =>
     memberId,
     id,
   ]);
+
+export const markExpired = (tx, id) =>
+  tx.run('UPDATE used_post_ids SET expired = true WHERE id = $1', [id]);
+
+export const hasExpired = (db, id) =>
+  db.run('SELECT FROM used_post_ids WHERE id = $1 AND expired', [id]);

@@ -30,8 +30,10 @@ export default function createPosts({ db, events, hooks, services }) {
   /** An upload that resumes sends its post again. */
   async function findRepeat(tx, ownerId, { id, key }) {
     const row = await posts.findVisible(tx, ownerId, id);
-    if (row?.owner.id !== ownerId)
-      throw conflict('post_deleted', 'That post id cannot be used again.');
+    if (row?.owner.id !== ownerId) {
+      const code = (await posts.hasExpired(tx, id)) ? 'upload_expired' : 'post_deleted';
+      throw conflict(code, 'That post id cannot be used again.');
+    }
     if (services.postKeys.unwrap(row) !== key) {
       throw conflict('post_exists', 'That post already exists with another key.');
     }

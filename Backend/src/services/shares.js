@@ -66,10 +66,13 @@ export default function createShares({ db, services }) {
       skipped,
     }),
 
+    /** With no `recipientId`, removes everyone. */
     async remove(tx, ownerId, postId, recipientId) {
       await users.lock(tx, [ownerId]);
       orNoPost(await posts.findOwn(tx, ownerId, postId));
-      const removed = await shares.removeOne(tx, ownerId, postId, recipientId);
+      const removed = await (recipientId
+        ? shares.removeOne(tx, ownerId, postId, recipientId)
+        : shares.removeOfPost(tx, ownerId, postId));
       await services.revocation.afterNarrowing(tx, ownerId, removed);
     },
 

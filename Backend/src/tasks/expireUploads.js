@@ -1,4 +1,5 @@
 import * as media from '../repositories/media.js';
+import * as posts from '../repositories/posts.js';
 import * as users from '../repositories/users.js';
 
 const ABANDONED_AFTER_DAYS = 7;
@@ -14,6 +15,7 @@ export default {
         await users.lock(tx, [ownerId]);
         if (await media.isAbandoned(tx, ABANDONED_AFTER_DAYS, id)) {
           await services.posts.remove(tx, ownerId, id);
+          await posts.markExpired(tx, id);
         }
       });
     }

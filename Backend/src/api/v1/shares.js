@@ -35,11 +35,11 @@ export default async function shareRoutes(app) {
     ),
   );
 
-  app.delete(
-    '/posts/:id/shares/:userId',
-    { schema: { params: ids('id', 'userId') } },
-    writing((tx, { memberId, params }) => shares.remove(tx, memberId, params.id, params.userId)),
+  const unshare = writing((tx, { memberId, params }) =>
+    shares.remove(tx, memberId, params.id, params.userId),
   );
+  app.delete('/posts/:id/shares', { schema: { params: ids('id') } }, unshare);
+  app.delete('/posts/:id/shares/:userId', { schema: { params: ids('id', 'userId') } }, unshare);
 
   app.get('/links', ({ memberId }) => shares.countLinks(memberId));
 
