@@ -1,6 +1,7 @@
 import assert from 'node:assert/strict';
 import { afterEach, describe, test } from 'node:test';
 import { befriend, eventually, samples, worldForSuite } from '../support/index.js';
+import { circleIn, diskFull, sees } from '../support/sharing.js';
 
 describe('the session', () => {
   const world = worldForSuite();
@@ -64,6 +65,34 @@ describe('the session', () => {
     assert.equal((await jonas.api.get(`/posts/${post.serverId}`)).status, 404);
   });
 
+  test(
+    'sign-out does not wait out a pause before it sends an unshare',
+    { timeout: 20_000 },
+    async (t) => {
+      const { maya, jonas } = await circleIn(world);
+      const post = await maya.publish('Hello', [jonas]);
+      const pause = t.mock.method(
+        maya.account.connection,
+        'retryPause',
+        () => new Promise(() => {}),
+      );
+      maya.line.failNext(/^DELETE/, 503);
+      await maya.account.sharing.unshare({ postId: post.id, userId: jonas.id });
+      await eventually(() => pause.mock.callCount());
+      assert.deepEqual(await maya.session.signOut(), { unsent: [] });
+      assert.equal(await sees(jonas, post), false);
+    },
+  );
+
+  test('a sign-out on a full disk is not undone by the next start', async () => {
+    const maya = await world.phone('Maya');
+    maya.devices.settings.remove = diskFull;
+    await maya.session.signOut();
+    await maya.restart();
+    assert.equal(statusOf(maya), 'signedOut');
+    await eventually(async () => (await maya.api.get('/users/me')).status === 401);
+  });
+
   test('a token that outlived its database or its install is dropped', async () => {
     const losses = [
       ({ devices, id }) => devices.database.remove(`alcove-${id}.db`),
@@ -97,6 +126,32 @@ describe('the session', () => {
     await maya.restart();
     assert.match(maya.session.state().problem, /Update the app/);
     assert.equal((await maya.filesHolding('Mine alone')).length, 1);
+  });
+
+  test('a late reply to one member’s onboarding does not displace the next member', async () => {
+    const phone = await world.phone(null);
+    const { email, ...profile } = world.person('Maya');
+    await phone.session.requestCode({ email });
+    await phone.session.verify({ email, code: world.mailbox.codeFor(email) });
+    const reply = phone.line.holdNextReply(/^POST \/users/);
+    const onboarding = phone.session.createProfile(profile);
+    await reply.reached;
+    await phone.session.signOut();
+    await phone.signIn(world.person('Other'));
+    reply.release();
+    await onboarding;
+    assert.equal(phone.session.state().user.displayName, 'Other');
+  });
+
+  test('an account that could not be noted at sign-in opens, and is listed later', async () => {
+    const phone = await world.phone(null);
+    const { settings } = phone.devices;
+    const { set } = settings;
+    settings.set = (key, value) => (key === 'accounts' ? diskFull() : set(key, value));
+    await phone.signIn(world.person('Maya'));
+    await phone.restart();
+    const { id, username } = phone;
+    assert.deepEqual(await phone.session.localAccounts.list(), [{ id, username }]);
   });
 
   test('onboarding whose reply was lost completes on the next try', async () => {

@@ -1,20 +1,13 @@
 import assert from 'node:assert/strict';
 import { afterEach, describe, test } from 'node:test';
-import { befriend, eventually, samples, worldForSuite } from '../support/index.js';
+import { eventually, samples, worldForSuite } from '../support/index.js';
+import { circleIn, sees } from '../support/sharing.js';
 
 describe('sharing a post', () => {
   const world = worldForSuite();
   afterEach(() => world.closePhones());
 
-  async function circle() {
-    const maya = await world.phone('Maya');
-    const [jonas, priya, hop] = await world.members('Jonas', 'Priya', 'Hop');
-    await befriend(maya, jonas, priya);
-    await befriend(jonas, hop);
-    return { maya, jonas, priya, hop };
-  }
-  const sees = async (member, { serverId }) =>
-    (await member.api.get(`/posts/${serverId}`)).status === 200;
+  const circle = () => circleIn(world);
   const sharesSent = (phone) =>
     phone.line.calls(/^POST .*\/shares/).flatMap(({ body }) => JSON.parse(body).recipients);
 

@@ -42,7 +42,8 @@ export function createCredentials({ apiUrl, devices: { secrets, settings } }) {
 
     /** Forgets the session. A `liveToken` is set aside until `endDropped` reaches the server. */
     async drop(liveToken) {
-      await settings.remove(INSTALLED);
+      // Either removal is enough to end the session, so a full disk must not stop the other.
+      await Promise.allSettled([settings.remove(INSTALLED)]);
       if (liveToken) {
         await secrets.set(ENDED, JSON.stringify([...((await read(ENDED)) ?? []), liveToken]));
       }

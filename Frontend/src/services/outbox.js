@@ -4,6 +4,9 @@ import { asAppError } from './errors.js';
 /** A write that crashes the server this many times counts as refused, so that the rest can go. */
 const MAX_SERVER_FAULTS = 6;
 
+/** These may be the write's own doing. A proxy that finds it too large will do so every time. */
+const isServerFault = ({ status }) => status === 500 || status === 413;
+
 /**
  * The stored queue of writes. Entries are sent one at a time, in order, until the server answers.
  * Each keeps one Idempotency-Key for life, so a resend is applied once.
@@ -11,6 +14,7 @@ const MAX_SERVER_FAULTS = 6;
 export function createOutbox(account) {
   const { db, changes } = account;
   const kinds = new Map();
+  let endPause = null;
 
   const parse = (row) => ({ kind: row.kind, payload: JSON.parse(row.payload) });
 
@@ -25,12 +29,13 @@ export function createOutbox(account) {
 
   async function deliver(row, attempt) {
     const { kind, payload } = parse(row);
-    const { send, done, refused, describe } = kinds.get(kind);
+    const { send, done, refused, describe, protective } = kinds.get(kind);
     let reply;
     try {
       reply = await send(payload, { headers: { 'Idempotency-Key': row.idempotency_key } });
     } catch (error) {
-      const hopeless = error.status === 500 && attempt >= MAX_SERVER_FAULTS;
+      // A block, unshare or delete outlasts any trouble: giving it up would leave a post in view.
+      const hopeless = !protective && isServerFault(error) && attempt >= MAX_SERVER_FAULTS;
       if (error.kind !== 'refused' && !hopeless) throw error;
       await settle(row, (tx) => refused?.(tx, payload, error));
       if (!refused) account.notice(`${describe(payload)}: not done. ${error.message}`, 'danger');
@@ -50,10 +55,11 @@ export function createOutbox(account) {
         await deliver(row, serverFaults + 1);
         failures = serverFaults = 0;
       } catch (error) {
-        if (error.status === 500) serverFaults += 1;
+        if (isServerFault(error)) serverFaults += 1;
         if (failures === 0 && asAppError(error).kind === 'local') account.report(error);
         changes.emit('outbox.stalled');
-        await account.connection.retryPause(failures++);
+        const hurried = new Promise((resolve) => (endPause = resolve));
+        await Promise.race([account.connection.retryPause(failures++), hurried]);
       }
     }
   });
@@ -85,10 +91,11 @@ export function createOutbox(account) {
     pending,
     enqueue: (kind, payload) => db.write(kinds.get(kind).topics, (tx) => add(tx, kind, payload)),
 
-    /** Resolves once the queue is empty, or as soon as a send fails. */
+    /** Sends now. Resolves once the queue is empty, or as soon as a send fails. */
     async flush() {
       if (!account.connection.online) return;
       const stalled = new Promise((resolve) => changes.once('outbox.stalled', resolve));
+      endPause?.();
       await Promise.race([drain(), stalled]);
     },
 

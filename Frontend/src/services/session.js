@@ -52,7 +52,7 @@ export function createSession({ apiUrl, devices }) {
     }
     // No profile means that the database is a new one: the token has outlived its data.
     if (!account.me()) return leave({ liveToken: token });
-    if (user) await localAccounts.note(user);
+    await localAccounts.note(account.me()).catch(warn);
     account.changes.on('me', announce).on('online', announce);
     await account.start();
     become('ready');
@@ -129,7 +129,8 @@ export function createSession({ apiUrl, devices }) {
         // The conflict may be with our own earlier try, whose reply was lost.
         return api.get('/users/me').catch(() => Promise.reject(error));
       });
-      await inTurn(() => adopt({ token, accountId, user }));
+      const isAwaited = () => credential?.token === token && !account;
+      await inTurn(() => isAwaited() && adopt({ token, accountId, user }));
     },
 
     /** Without `force`, stays signed in if `unsent` names any block, unshare or delete. */

@@ -2,6 +2,13 @@ import { EVENTS, HINT_TOPICS } from '@alcove/common/names.js';
 import { coalesce } from './coalesce.js';
 import { isPassing } from './errors.js';
 
+const mayMend = (error) => isPassing(error) || error.code === 'disk_full';
+
+/** Only the first failure is reported, or a full disk would raise a toast at every try. */
+function ignoreMending(error) {
+  if (!mayMend(error)) throw error;
+}
+
 /** Runs each area's refresh when the server hints at its topic, and after every reconnection. */
 export function createSync(account) {
   const refreshers = new Map(HINT_TOPICS.map((topic) => [topic, []]));
@@ -20,9 +27,10 @@ export function createSync(account) {
         await refresh();
         failures = 0;
       } catch (error) {
-        if (isPassing(error)) {
+        if (mayMend(error)) {
           retry = new AbortController();
-          account.background(account.connection.retryPause(failures++, retry.signal).then(attempt));
+          const pause = account.connection.retryPause(failures++, retry.signal);
+          account.background(pause.then(attempt).catch(ignoreMending));
         }
         throw error;
       }
@@ -45,6 +53,7 @@ export function createSync(account) {
     },
     run,
     runAll,
+    persistent,
     on: (topic, refresh) => refreshers.get(topic).push(persistent(refresh)),
 
     start() {
