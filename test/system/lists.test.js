@@ -1,4 +1,5 @@
 import assert from 'node:assert/strict';
+import { randomUUID } from 'node:crypto';
 import { afterEach, describe, test } from 'node:test';
 import { createPost, share } from '../../Backend/test/support/index.js';
 import { fileOf } from '../../Frontend/src/utils/itemFiles.js';
@@ -50,6 +51,52 @@ describe('lists of posts', () => {
     await jonas.account.lists.reach({ ...FEED, postId: inOrder()[inOrder().indexOf(late.id) - 1] });
     assert.deepEqual(idsOf(await jonas.posts()), inOrder());
     assert.equal((await scrollToEnd(jonas, { list: 'sharedWithMe' }))[0].id, late.id);
+  });
+
+  test('a private post is never the place that a page is asked from', async () => {
+    const [sender, member] = await world.members('Maya', 'Jonas');
+    await befriend(sender, member);
+    for (let n = 0; n < 35; n++) await sendRaw(sender, member, daysAgo(n));
+    const jonas = await world.phone(member);
+    const ids = [];
+    for (let n = 0; n < 20; n++)
+      ids.push(await jonas.capture('Mine', { createdAt: daysAgo(50 + n) }));
+    await scrollToEnd(jonas);
+    const late = await sendRaw(sender, member, daysAgo(65.5));
+    await jonas.account.lists.reach({ ...FEED, postId: ids.at(-1) });
+    await jonas.sync();
+
+    assert.deepEqual(
+      jonas.line.calls(new RegExp(ids.join('|'))).map(({ call }) => call),
+      [],
+    );
+    assert.ok(idsOf(await jonas.posts()).includes(late.id));
+  });
+
+  test('a new post does not wait until a long history has been checked', async () => {
+    const { maya, jonas } = await pair();
+    await jonas.sync();
+    await jonas.account.db.write([], (tx) =>
+      tx.run(
+        `INSERT INTO posts (id, server_id, owner_id, created_at, state, original)
+         SELECT value, value, ?, ?, 'received', 0 FROM json_each(?)`,
+        [maya.id, daysAgo(1), JSON.stringify(Array.from({ length: 3500 }, () => randomUUID()))],
+      ),
+    );
+    const checks = [1, 2, 3].map(() => jonas.line.holdNextReply(/visible/));
+    const post = await maya.publish('Hello', [jonas]);
+    for (const check of checks.slice(0, 2)) check.release();
+    await checks[2].reached;
+    assert.ok(await jonas.account.posts.get(post.serverId));
+  });
+
+  test('a list that could not be fetched is asked for again', async () => {
+    const { maya, jonas } = await pair();
+    const { serverId } = await maya.publish('Hello', [jonas]);
+    await jonas.api.ok.post('/mutes', { userId: maya.id });
+    const tablet = await world.phone(jonas);
+    tablet.line.failNext(/^GET \/shared-with-me/, 503);
+    await eventually(async () => idsOf(await tablet.posts('sharedWithMe')).includes(serverId));
   });
 
   test('a post unshared while its viewer was offline leaves no row, key, file or preview', async () => {

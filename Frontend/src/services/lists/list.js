@@ -1,11 +1,11 @@
 import { LIMITS } from '@alcove/common/limits.js';
-import { coalesce } from '../coalesce.js';
 import { BOTTOM, TOP, fetchedDownTo } from './ranges.js';
 import { readRows, removeAbsent } from './sources.js';
 
 const PAGE = LIMITS.pageDefault;
 /** How many rows on each side of the reader are kept fresh. */
 const MARGIN = 12;
+const ON_SERVER = ['shared', 'received'];
 
 /**
  * One list of posts. It is always read from the phone. A late share can land at any depth, so
@@ -22,15 +22,19 @@ export function createList(account, source) {
   async function readWindow() {
     const pendingSaves = await account.posts.pendingSaves();
     const rows = await readRows(account, source, size + 1, pendingSaves);
-    shown = rows.map(({ id, list_place: place }) => ({ id, place }));
+    shown = rows.map(({ id, list_place: place, state }) => ({ id, place, state }));
     return { rows, pendingSaves };
   }
+
+  /** A place is sent as a cursor, so a private post's would give away its id and time. */
+  const serverPlaceFrom = (index) =>
+    shown.filter(({ state }, at) => at <= index && ON_SERVER.includes(state)).at(-1)?.place ?? TOP;
 
   /** The first place near the top or near the reader that is stale, if any. */
   function stalePlace() {
     if (fetchedDownTo(fetched, TOP) === TOP) return TOP;
     const index = shown.findIndex(({ id }) => id === readerAt);
-    const from = shown[index - MARGIN]?.place ?? TOP;
+    const from = serverPlaceFrom(index - MARGIN);
     const edge = shown.length > size ? shown.at(-1).place : BOTTOM;
     const reached = fetchedDownTo(fetched, from);
     return reached > (shown[index + MARGIN]?.place ?? edge) ? reached : null;
@@ -49,7 +53,7 @@ export function createList(account, source) {
     ranges.push(range);
   }
 
-  const freshen = coalesce(async () => {
+  const freshen = account.sync.persistent(async () => {
     due = false;
     try {
       for (let top = stalePlace(); top !== null; top = stalePlace()) {

@@ -21,6 +21,7 @@ export function keepOriginals(account, cache, post, { signal, onProgress } = {})
       paths.push(await cache.fetch(post, file, { signal, onProgress: report }));
     }
 
+    await account.posts.expectFiles(wanted.map(({ name }) => name));
     try {
       for (const [index, { item, file, name }] of wanted.entries()) {
         await files.move(paths[index], homeOf(name));

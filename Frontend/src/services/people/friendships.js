@@ -34,11 +34,14 @@ export function createFriendships(account) {
   };
   for (const [kind, send] of Object.entries(senders)) {
     outbox.define(kind, {
-      topics: ['people'],
+      topics: kind === UNFRIEND ? ['people', 'posts'] : ['people'],
       protective: kind === UNFRIEND,
       describe: WORDING[kind],
       send,
-      done: (tx, payload) => ties.confirm(tx, kind, payload),
+      async done(tx, payload) {
+        await ties.confirm(tx, kind, payload);
+        if (kind === UNFRIEND) await account.sharing.confirmDropped(tx, payload.userId);
+      },
     });
   }
 

@@ -24,7 +24,7 @@ function createRestriction(account, { path, verb, adding, lifting, onQueued, onC
   });
 
   outbox.define(adding, {
-    topics: ['people'],
+    topics: ['people', 'posts'],
     protective: adding === BLOCK,
     describe: WORDING[adding],
     send: ({ userId }, config) => api.post(path, { userId }, config),
@@ -80,5 +80,8 @@ export const createBlocks = (account, ties) =>
     adding: BLOCK,
     lifting: UNBLOCK,
     onQueued: (tx, userId) => account.sharing.dropPerson(tx, userId),
-    onConfirmed: (tx, payload) => ties.confirm(tx, BLOCK, payload),
+    async onConfirmed(tx, payload) {
+      await ties.confirm(tx, BLOCK, payload);
+      await account.sharing.confirmDropped(tx, payload.userId);
+    },
   });

@@ -3,7 +3,7 @@ import { cursorAt } from '@alcove/common/cursor.js';
 import { LIMITS } from '@alcove/common/limits.js';
 import { ignoreMissing } from '../errors.js';
 import { openManifest } from '../media/manifest.js';
-import { IN_LIST, detachFromServer, updatePost } from './rows.js';
+import { IN_LIST, detachFromServer, findOwnByItems, updatePost } from './rows.js';
 
 /** In these states the server has the last word. In the others, one of our own writes is on its way. */
 const SETTLED = "state IN ('shared', 'received')";
@@ -36,19 +36,15 @@ export function createMirror(account) {
     };
   }
 
-  /** An imported post turns out to be shared still. */
-  async function rejoinImported(tx, post, key) {
-    const { changes } = await tx.run(
-      `UPDATE posts SET server_id = former_server_id, key = ?, state = 'shared'
-       WHERE id = (SELECT id FROM posts WHERE former_server_id = ? AND +state = 'private')`,
-      [key, post.id],
-    );
-    return changes > 0;
-  }
-
   async function insert(tx, post, key) {
     const mine = post.owner.id === account.id;
-    if (mine && (await rejoinImported(tx, post, key))) return;
+    const items = await openItems(post, key);
+    // A post that is private here can turn out to be shared, from another phone that holds it too.
+    const held = mine && (await findOwnByItems(tx, items, "state = 'private'"));
+    if (held) {
+      const shared = { server_id: post.id, key, created_at: post.createdAt, state: 'shared' };
+      return updatePost(tx, held.id, shared);
+    }
     const columns = {
       server_id: post.id,
       owner_id: post.owner.id,
@@ -56,7 +52,7 @@ export function createMirror(account) {
       state: mine ? 'shared' : 'received',
       original: 0,
       key,
-      items: await openItems(post, key),
+      items,
       ...changingColumns(post),
     };
     const names = Object.keys(columns);
@@ -92,13 +88,26 @@ export function createMirror(account) {
     const list = [JSON.stringify(serverIds)];
     const gone = `FROM posts WHERE server_id ${IN_LIST} AND ${SETTLED}`;
     await db.write(['posts'], async (tx) => {
+      await tx.run(`DELETE ${gone} AND NOT original`, list);
       for (const row of await tx.all(`SELECT * ${gone} AND original`, list)) {
         await detachFromServer(tx, row);
       }
-      await tx.run(`DELETE ${gone} AND NOT original`, list);
     });
     account.changes.emit('posts.revoked', serverIds);
     await account.media.sweep();
+  }
+
+  async function heldIds() {
+    const { held } = await db.get(
+      `SELECT json_group_array(server_id) AS held FROM posts WHERE ${SETTLED}`,
+    );
+    return JSON.parse(held);
+  }
+
+  async function dropRevokedAmong(ids) {
+    const visible = new Set((await api.post('/posts/visible', { ids })).ids);
+    const revoked = ids.filter((id) => !visible.has(id));
+    if (revoked.length) await drop(revoked);
   }
 
   return {
@@ -120,18 +129,15 @@ export function createMirror(account) {
       }).catch(ignoreMissing),
 
     /** Asks about every post held, however deep, and removes those whose access has ended. */
-    dropRevoked: () =>
-      inTurn(async () => {
-        const { held } = await db.get(
-          `SELECT json_group_array(server_id) AS held FROM posts WHERE ${SETTLED}`,
-        );
-        const unchecked = JSON.parse(held);
-        while (unchecked.length) {
-          const ids = unchecked.splice(0, LIMITS.visibleIds);
-          const visible = new Set((await api.post('/posts/visible', { ids })).ids);
-          const revoked = ids.filter((id) => !visible.has(id));
-          if (revoked.length) await drop(revoked);
-        }
-      }),
+    async dropRevoked() {
+      let unchecked;
+      async function checkSome() {
+        unchecked ??= await heldIds();
+        if (unchecked.length) await dropRevokedAmong(unchecked.splice(0, LIMITS.visibleIds));
+      }
+      // Each call takes a turn of its own, so that a page need not wait for a long history.
+      do await inTurn(checkSome);
+      while (unchecked.length);
+    },
   };
 }

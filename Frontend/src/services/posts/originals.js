@@ -1,12 +1,14 @@
 import { coalesce } from '../coalesce.js';
-import { fileNamesOf, itemsOf, toRecord, updatePost } from './rows.js';
+import { IN_LIST, fileNamesOf, itemsOf, toRecord, updatePost } from './rows.js';
 
 /** The posts whose files were made on this phone, or brought to it to stay. */
 export function createOriginals(account) {
   const { db } = account;
+  const expected = new Set();
 
   const removeDiscarded = coalesce(async () => {
     for (const { name } of await db.all('SELECT name FROM discarded_files')) {
+      if (expected.has(name)) continue;
       await account.devices.files.remove(`${account.folders.media}/${name}`);
       await db.write(['storage'], (tx) =>
         tx.run('DELETE FROM discarded_files WHERE name = ?', [name]),
@@ -14,11 +16,15 @@ export function createOriginals(account) {
     }
   });
 
-  /** Files go only after the transaction commits, and still go if the app is killed first. */
-  async function discardFiles(tx, names) {
-    await tx.run('INSERT OR IGNORE INTO discarded_files SELECT value FROM json_each(?)', [
+  const listAsDiscarded = (tx, names) =>
+    tx.run('INSERT OR IGNORE INTO discarded_files SELECT value FROM json_each(?)', [
       JSON.stringify(names),
     ]);
+
+  /** Files go only after the transaction commits, and still go if the app is killed first. */
+  async function discardFiles(tx, names) {
+    await listAsDiscarded(tx, names);
+    for (const name of names) expected.delete(name);
     account.background(removeDiscarded());
   }
 
@@ -45,6 +51,15 @@ export function createOriginals(account) {
     addPrivate,
     discardFiles,
     removeDiscarded,
+
+    /** Names files before they arrive. Unless `keepFiles` follows, the next start removes them. */
+    expectFiles(names) {
+      for (const name of names) expected.add(name);
+      return db.write([], (tx) => listAsDiscarded(tx, names));
+    },
+
+    keepFiles: (tx, names) =>
+      tx.run(`DELETE FROM discarded_files WHERE name ${IN_LIST}`, [JSON.stringify(names)]),
 
     async remove(tx, row) {
       await tx.run('DELETE FROM posts WHERE id = ?', [row.id]);

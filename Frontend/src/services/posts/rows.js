@@ -6,6 +6,14 @@ export const IN_LIST = 'IN (SELECT value FROM json_each(?))';
 export const findPost = (tx, id) =>
   tx.get('SELECT * FROM posts WHERE id = ? OR server_id = ?', [id, id]);
 
+/** A post has another id on each phone and for each time it is shared, but its items keep theirs. */
+export const findOwnByItems = (tx, itemsJson, condition) =>
+  tx.get(
+    `SELECT * FROM posts INDEXED BY posts_by_item
+     WHERE state <> 'received' AND items ->> '$[0].id' = ? ->> '$[0].id' AND ${condition}`,
+    [itemsJson],
+  );
+
 export async function requireOwnPost(tx, id) {
   const row = await findPost(tx, id);
   if (!row || row.state === 'received') throw new AppError('gone', 'This post is no longer here.');
@@ -38,6 +46,13 @@ export async function detachFromServer(tx, row) {
     mediaKey: undefined,
     previewKey: undefined,
   }));
+  // Another phone has shared it anew. That share takes the files, so that no card reads Private.
+  const stillShared = await findOwnByItems(tx, row.items, "state = 'shared' AND NOT original");
+  if (stillShared) {
+    await updatePost(tx, stillShared.id, { original: 1, items: JSON.stringify(items) });
+    await tx.run('DELETE FROM posts WHERE id = ?', [row.id]);
+    return;
+  }
   await updatePost(tx, row.id, {
     state: 'private',
     items: JSON.stringify(items),

@@ -1,5 +1,5 @@
 import { ignoreMissing, isPassing } from '../errors.js';
-import { findPost, updatePost } from '../posts/rows.js';
+import { IN_LIST, findPost, updatePost } from '../posts/rows.js';
 
 const byName = (a, b) => (a.user.displayName ?? '').localeCompare(b.user.displayName ?? '');
 
@@ -7,6 +7,7 @@ const byName = (a, b) => (a.user.displayName ?? '').localeCompare(b.user.display
 export function createAudience(account, narrowing) {
   const { db } = account;
   const fresh = new Set();
+  const refreshers = new Map();
 
   function fetchShares({ id, server_id: serverId }) {
     const path = `/posts/${serverId}/shares`;
@@ -25,14 +26,22 @@ export function createAudience(account, narrowing) {
     });
   }
 
-  async function refresh(row) {
-    fresh.add(row.server_id);
-    await Promise.all([fetchShares(row), account.screenshots.fetch(row)]).catch(ignoreMissing);
+  function refresh({ id, server_id: serverId }) {
+    const row = { id, server_id: serverId };
+    const fetchBoth = () =>
+      Promise.all([fetchShares(row), account.screenshots.fetch(row)]).catch(ignoreMissing);
+    if (!refreshers.has(serverId)) refreshers.set(serverId, account.sync.persistent(fetchBoth));
+    fresh.add(serverId);
+    return refreshers.get(serverId)();
   }
 
   async function recipientsOf(tx, row) {
     const queued = await narrowing.queuedFor(row.id, tx);
     const recipients = new Map();
+    // Once the files are up, a share that was never confirmed may still have landed.
+    for (const userId of row.lane_turn === null ? queued.unshared : []) {
+      recipients.set(userId, { extendToFriends: false, pending: true, removing: true });
+    }
     for (const share of await tx.all('SELECT * FROM shares WHERE post_id = ?', [row.id])) {
       const closing = Boolean(share.extended) && queued.isClosing(share.user_id);
       const removing = queued.isRemoving(share.user_id);
@@ -82,7 +91,9 @@ export function createAudience(account, narrowing) {
       const { pending, likely } = await db.get(
         `SELECT (SELECT count(DISTINCT post_id) FROM pending_shares WHERE extended) AS pending,
            (SELECT count(*) FROM posts WHERE state = 'shared'
-              AND (NOT audience_known OR id IN (SELECT post_id FROM shares WHERE extended))) AS likely`,
+              AND (NOT audience_known OR id IN (
+                SELECT post_id FROM shares WHERE extended AND NOT user_id ${IN_LIST}))) AS likely`,
+        [JSON.stringify(await narrowing.partedIds())],
       );
       if (!account.connection.online) return pending + likely;
       try {

@@ -56,6 +56,8 @@ export function createSharing(account) {
 
     start() {
       account.sync.on('posts', async () => markStale());
+      // A late answer to one of our own edits may undo here what another phone has done since.
+      account.changes.on('outbox', markStale);
       lane.start();
     },
 
@@ -96,7 +98,8 @@ export function createSharing(account) {
         if (row.items === null) {
           throw new AppError('unreadable', 'This phone can’t open the post, so it can’t keep it.');
         }
-        await tx.run('DELETE FROM pending_shares WHERE post_id = ?', [row.id]);
+        // Fetching it can take hours, or fail. Its audience does not wait for that.
+        await narrowing.unshareAll(tx, row);
         await enterLane(tx, row, 'withdrawing');
       }),
 
@@ -107,14 +110,22 @@ export function createSharing(account) {
 
     /** Runs in the transaction that queues an unfriend or block: nothing more goes either way. */
     async dropPerson(tx, userId) {
+      const perhapsLanded = await tx.all(
+        `SELECT posts.* FROM pending_shares JOIN posts ON id = post_id
+         WHERE user_id = ? AND lane_turn IS NULL`,
+        [userId],
+      );
+      for (const row of perhapsLanded) await narrowing.unshare(tx, row, userId);
       await tx.run('DELETE FROM pending_shares WHERE user_id = ?', [userId]);
-      await tx.run('DELETE FROM shares WHERE user_id = ?', [userId]);
       await tx.run("DELETE FROM posts WHERE state = 'received' AND ? IN (owner_id, via_id)", [
         userId,
       ]);
       await cancelEmptyShares(tx);
       account.background(account.media.sweep());
     },
+
+    /** The person's shares stay listed until the server has confirmed the unfriend or block. */
+    confirmDropped: (tx, userId) => tx.run('DELETE FROM shares WHERE user_id = ?', [userId]),
 
     /** Names the posts that are still being fetched so that they can be made private. */
     async describeWaiting() {

@@ -1,5 +1,5 @@
 import { sealManifest } from '../media/manifest.js';
-import { fileNamesOf, itemsOf, toRecord, updatePost } from '../posts/rows.js';
+import { detachFromServer, fileNamesOf, itemsOf, toRecord, updatePost } from '../posts/rows.js';
 
 /** Gives a post a new server id, key and file names, so that nothing links it to an earlier share. */
 export async function renewIdentity(tx, crypto, row) {
@@ -45,9 +45,14 @@ export const uploadJob = (account, { pendingAudience, takeBack, rejoin }) => ({
 
   async fail(tx, row, error) {
     // The server clears an upload that was left for too long, and never takes its id again.
-    if (error.code === 'post_deleted') {
+    if (error.code === 'upload_expired') {
       await renewIdentity(tx, account.devices.crypto, row);
       return rejoin(tx, row);
+    }
+    if (error.code === 'post_deleted') {
+      const why = 'it was taken off the server while it was being sent';
+      account.notice(`A post was not shared, because ${why}. It is private again.`, 'caution');
+      return detachFromServer(tx, row);
     }
     await updatePost(tx, row.id, { state: 'failed', error: error.message });
   },
@@ -58,6 +63,7 @@ export const fetchOriginalsJob = (account, { takeBack }) => ({
   run: (row, transfer) => account.media.keepOriginals(toRecord(row), transfer),
 
   async finish(tx, row, items) {
+    await account.posts.keepFiles(tx, fileNamesOf(items));
     await updatePost(tx, row.id, { original: 1, items: JSON.stringify(items) });
     await takeBack(tx, row, 'withdrawing');
   },
@@ -68,7 +74,9 @@ export const fetchOriginalsJob = (account, { takeBack }) => ({
   async fail(tx, row, error) {
     await updatePost(tx, row.id, { state: 'shared' });
     const why = `it could not be copied to this phone first. ${error.message}`;
-    account.notice(`The post is still shared, because ${why}`, 'danger');
+    const gone = 'The post had already left the server, so it could not be copied to this phone.';
+    const kept = `The post is still on the server, because ${why}`;
+    account.notice(error.status === 404 ? gone : kept, 'danger');
     account.background(account.sync.run('posts'));
   },
 });

@@ -20,9 +20,14 @@ export function createNarrowing(account) {
     protective: true,
     describe: ({ name }) => `Stop sharing a post with ${name}`,
     send: ({ serverId, userId }, config) =>
-      api.delete(`/posts/${serverId}/shares/${userId}`, config).catch(ignoreMissing),
-    done: (tx, { postId, userId }) =>
-      tx.run('DELETE FROM shares WHERE post_id = ? AND user_id = ?', [postId, userId]),
+      api
+        .delete(`/posts/${serverId}/shares${userId ? `/${userId}` : ''}`, config)
+        .catch(ignoreMissing),
+    done: (tx, { postId, userId = null }) =>
+      tx.run('DELETE FROM shares WHERE post_id = ? AND user_id = coalesce(?, user_id)', [
+        postId,
+        userId,
+      ]),
   });
 
   outbox.define(CLOSE_LINKS, {
@@ -36,7 +41,19 @@ export function createNarrowing(account) {
     done: (tx, scope) => closeIn(tx, 'shares', scope),
   });
 
+  async function partedIds(tx) {
+    const { blocked, unfriended } = await account.people.hiddenIds(tx);
+    return [...blocked, ...unfriended];
+  }
+
   return {
+    partedIds,
+
+    async unshareAll(tx, row) {
+      await tx.run('DELETE FROM pending_shares WHERE post_id = ?', [row.id]);
+      await outbox.add(tx, UNSHARE, { postId: row.id, serverId: row.server_id, name: 'everyone' });
+    },
+
     /** Queues even for someone only pending: their share may have landed with its reply lost. */
     async unshare(tx, row, userId) {
       await tx.run('DELETE FROM pending_shares WHERE post_id = ? AND user_id = ?', [
@@ -75,8 +92,11 @@ export function createNarrowing(account) {
             .map((entry) => entry.payload.userId),
         );
       const [removing, closing] = [usersOf(UNSHARE), usersOf(CLOSE_LINKS)];
+      const parted = new Set(await partedIds(tx));
       return {
-        isRemoving: (userId) => removing.has(userId),
+        unshared: [...removing].filter(Boolean),
+        isRemoving: (userId) =>
+          removing.has(userId) || removing.has(undefined) || parted.has(userId),
         isClosing: (userId) => closing.has(userId) || closing.has(undefined),
       };
     },

@@ -32,6 +32,7 @@ CREATE INDEX posts_saved ON posts (saved_place) WHERE saved_place IS NOT NULL;
 CREATE INDEX posts_shared ON posts (shared_place) WHERE shared_place IS NOT NULL;
 CREATE INDEX posts_in_lane ON posts (lane_turn) WHERE lane_turn IS NOT NULL;
 CREATE INDEX posts_imported ON posts (former_server_id) WHERE former_server_id IS NOT NULL;
+CREATE INDEX posts_by_item ON posts (items ->> '$[0].id') WHERE state <> 'received';
 
 CREATE TABLE shares (
   post_id TEXT NOT NULL REFERENCES posts ON DELETE CASCADE,
