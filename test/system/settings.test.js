@@ -71,7 +71,7 @@ describe('settings and reports', () => {
     await befriend(jonas, maya, priya);
     const bytes = randomBytes(600_000);
     const items = ['Unkind \x1b[2J words', { ...samples.video(), bytes }];
-    const { serverId: postId } = await jonas.publish(items, [maya, priya]);
+    const { id: originalId, serverId: postId } = await jonas.publish(items, [maya, priya]);
     await Promise.all([maya, priya].map((phone) => phone.reaches(postId, 'received')));
 
     await maya.setOnline(false);
@@ -94,6 +94,7 @@ describe('settings and reports', () => {
 
     assert.equal((await operate(world, 'remove', '1')).code, 0);
     await settlesAs(() => priya.posts(), []);
+    await jonas.reaches(originalId, 'private');
     assert.equal((await operate(world, 'reports')).stdout, 'No open reports.\n');
   });
 });

@@ -2,6 +2,7 @@ import AtSign from 'lucide-react-native/icons/at-sign';
 import CreditCard from 'lucide-react-native/icons/credit-card';
 import Server from 'lucide-react-native/icons/server';
 import Smartphone from 'lucide-react-native/icons/smartphone';
+import { StyleSheet, View } from 'react-native';
 import { useSelector } from 'react-redux';
 import { ExportRow } from '../../components/archive/ExportRow.jsx';
 import { AppText } from '../../components/common/AppText.jsx';
@@ -61,22 +62,8 @@ export function DeleteAccountScreen() {
     if (agreed && !(await deleteAccount()).error) toast('Your account was deleted.');
   }
 
-  const footer = (
-    <>
-      <OfflineBanner text="You’re offline. Deleting your account needs a connection." />
-      {problem && online ? <Notice role="alert" tone="danger" text={problem} /> : null}
-      <Button
-        variant="danger"
-        label="Delete my account"
-        disabled={!online}
-        loading={isLoading}
-        onPress={askToDelete}
-      />
-    </>
-  );
-
   return (
-    <Screen scroll header={<Header back title="Delete account" />} footer={footer}>
+    <Screen scroll header={<Header back title="Delete account" />}>
       <AppText role="heading" variant="title">
         This can’t be undone
       </AppText>
@@ -84,6 +71,22 @@ export function DeleteAccountScreen() {
         <ExportRow />
       </Section>
       <Facts facts={CONSEQUENCES} />
+      {/* Not a fixed footer: on a small phone the button must come after all that it does. */}
+      <View style={styles.end}>
+        <OfflineBanner text="You’re offline. Deleting your account needs a connection." />
+        {problem && online ? <Notice role="alert" tone="danger" text={problem} /> : null}
+        <Button
+          variant="danger"
+          label="Delete my account"
+          disabled={!online}
+          loading={isLoading}
+          onPress={askToDelete}
+        />
+      </View>
     </Screen>
   );
 }
+
+const styles = StyleSheet.create({
+  end: { marginTop: 'auto', gap: 12 },
+});

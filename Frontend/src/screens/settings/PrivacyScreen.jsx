@@ -33,7 +33,7 @@ const FACTS = [
   {
     icon: EyeOff,
     title: 'What Alcove leaves out',
-    body: 'No ads, no tracking, no AI and no ranking. No one sees when you are online or what you have read.',
+    body: 'No ads, no tracking, no AI and no ranking. No other member sees when you are online or what you have read.',
   },
 ];
 
