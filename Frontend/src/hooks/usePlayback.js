@@ -3,8 +3,9 @@ import { useEffect, useMemo, useState } from 'react';
 import { useDevices } from '../context/DevicesContext.js';
 import { useMediaSource } from './useMediaSource.js';
 
-const AT_REST = { wanted: false, playing: false, broken: false, position: 0, cue: null };
+const AT_REST = { wanted: false, playing: false, fault: null, position: 0, cue: null };
 const UNPLAYABLE = { message: 'This phone can’t play this recording.' };
+const SOUND_TAKEN = { message: 'A call or another app is using the sound. Try again after it.' };
 
 /** Pauses whatever is playing now, so that two clips never sound at once. */
 let pauseCurrent = null;
@@ -23,16 +24,17 @@ export function usePlayback(postId, item, active) {
   const controls = useMemo(() => {
     const change = (changes) => setState((before) => ({ ...before, ...changes }));
     return {
-      play: () => change({ wanted: true, playing: true, broken: false }),
+      play: () => change({ wanted: true, playing: true, fault: null }),
       pause: () => change({ playing: false }),
       seek: (seconds) => change({ position: seconds, cue: { seconds } }),
       moved: (position) => change({ position }),
       ended: () => change({ playing: false, position: 0, cue: { seconds: 0 } }),
-      failed: () => change({ playing: false, broken: true }),
+      failed: () => change({ playing: false, fault: UNPLAYABLE }),
+      refused: () => change({ playing: false, fault: SOUND_TAKEN }),
     };
   }, []);
 
-  const error = state.broken ? UNPLAYABLE : source.error;
+  const error = state.fault ?? source.error;
   const { playing } = state;
   if (playing && (error || !active || !focused)) controls.pause();
 

@@ -9,9 +9,14 @@ const STILL_TICKS = 5;
  */
 export function usePlayerSync(player, { playing, cue, controls }, { isReady, seekTo }) {
   useEffect(() => {
-    if (playing) player.play();
-    else player.pause();
-  }, [player, playing]);
+    try {
+      if (playing) player.play();
+      else player.pause();
+    } catch {
+      // iOS throws while a call has the phone's sound.
+      controls.refused();
+    }
+  }, [player, playing, controls]);
 
   useEffect(() => {
     if (cue) seekTo(player, cue.seconds);

@@ -18,7 +18,8 @@ const AUDIO = {
 
 /** Mounted only after Play, so that a feed full of clips holds no native players. */
 function Sound({ playback }) {
-  const player = useAudioPlayer({ uri: playback.uri });
+  // By default a pause ends the app's audio session on iOS, and with it a video just started.
+  const player = useAudioPlayer({ uri: playback.uri }, { keepAudioSessionActive: true });
   usePlayerSync(player, playback, AUDIO);
   useEventListener(player, 'playbackStatusUpdate', (status) => {
     if (status.error) playback.controls.failed();
