@@ -1,5 +1,6 @@
 import { CameraView } from 'expo-camera';
 import { useImperativeHandle, useRef } from 'react';
+import { Platform } from 'react-native';
 import { videoMime } from './videos.js';
 
 // 120 seconds come to about 100 MB, which leaves room for an encoder that overshoots.
@@ -31,8 +32,9 @@ export function Viewfinder({ ref, facing, mode, onReady, onError, style }) {
 
   return (
     <CameraView
-      // A new view for each lens and mode, so that every platform reports being ready again.
-      key={`${facing} ${mode}`}
+      // An iOS view reports being ready only once, so each lens and mode gets a new one. Android
+      // keeps its view: one that leaves turns off the camera of a new one that has started first.
+      key={Platform.OS === 'ios' ? `${facing} ${mode}` : undefined}
       ref={camera}
       facing={facing}
       mode={mode}

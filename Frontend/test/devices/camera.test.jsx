@@ -35,9 +35,11 @@ test('a video is capped in time and size, at a bitrate that lets two minutes fit
 test('the viewfinder is ready again after each change of lens or mode', () => {
   const onReady = jest.fn();
   const { rerender } = render(<camera.View facing="back" mode="picture" onReady={onReady} />);
+  const firstView = phone.camera;
   rerender(<camera.View facing="front" mode="picture" onReady={onReady} />);
   rerender(<camera.View facing="front" mode="video" onReady={onReady} />);
   expect(onReady).toHaveBeenCalledTimes(3);
+  expect(phone.camera === firstView).toBe(!isIos);
 });
 
 test('a file that is no video is refused', async () => {

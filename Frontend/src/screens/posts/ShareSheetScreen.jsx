@@ -11,6 +11,7 @@ import { AudiencePicker } from '../../components/sharing/AudiencePicker.jsx';
 import { AudienceReview, AudienceSentence } from '../../components/sharing/AudienceReview.jsx';
 import { useAudienceChoice } from '../../components/sharing/useAudienceChoice.js';
 import { confirmLabel } from '../../components/sharing/words.js';
+import { useBackStep } from '../../hooks/useBackStep.js';
 import { usePostOrClose } from '../../hooks/usePostOrClose.js';
 import { useSharePostMutation } from '../../store/slices/posts.js';
 
@@ -28,6 +29,8 @@ export function ShareSheetScreen({ navigation, route }) {
   const unchanged = changes.length === 0;
   const close = () => navigation.goBack();
   const review = () => setReviewing(true);
+  const endReview = () => setReviewing(false);
+  useBackStep(reviewing, endReview);
 
   async function confirm() {
     const { error } = await share({ postId, recipients: changes });
@@ -69,7 +72,7 @@ export function ShareSheetScreen({ navigation, route }) {
 
   const obstacle = renderObstacle();
   const people = reviewing ? (
-    <AudienceReview choice={choice} onBack={() => setReviewing(false)} />
+    <AudienceReview choice={choice} onBack={endReview} />
   ) : (
     <AudiencePicker choice={choice} />
   );

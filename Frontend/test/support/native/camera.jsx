@@ -17,12 +17,15 @@ const controls = {
   stopRecording: () => endRecording?.(),
 };
 
-export function CameraView({ ref, onCameraReady, videoBitrate }) {
+export function CameraView({ ref, facing, mode, onCameraReady, videoBitrate }) {
   useImperativeHandle(ref, () => controls, []);
   useEffect(() => {
     phone.camera = { videoBitrate };
-    onCameraReady();
-  }, [onCameraReady, videoBitrate]);
+    return controls.stopRecording;
+  }, [videoBitrate]);
+  // Android starts its camera anew for each lens and mode, and iOS only once for a view.
+  const start = isIos || `${facing} ${mode}`;
+  useEffect(() => void onCameraReady(), [onCameraReady, start]);
   return null;
 }
 
