@@ -2,9 +2,10 @@ import { randomUUID } from 'node:crypto';
 import fs from 'node:fs';
 import { tmpdir } from 'node:os';
 import { dirname, join } from 'node:path';
-import { Platform } from 'react-native';
+import { DeviceEventEmitter, Platform } from 'react-native';
 
 export const isIos = Platform.OS === 'ios';
+export const DISPLAY = { width: 390, height: 844, scale: 3, fontScale: 1 };
 
 export const uriOf = (path) => `file://${encodeURI(path)}`;
 export const pathOf = (uri) => decodeURI(uri.replace('file://', ''));
@@ -28,7 +29,10 @@ const conditions = () => ({
   camera: null,
   /** The open voice recorder. `hear(seconds)` feeds it and `takeCall()` interrupts it. */
   recorder: null,
+  /** The audio and video players that have not been released. */
+  players: new Set(),
   audioMode: {},
+  onCall: false,
   captureBlocked: false,
   clipboard: '',
   shared: [],
@@ -57,6 +61,7 @@ export const phone = {
     phone.events.emit('onNetworkStateChanged', { isConnected });
   },
   openLink: (url) => phone.events.emit('url', { url }),
+  pressBack: () => DeviceEventEmitter.emit('hardwareBackPress'),
   takeScreenshot: () => phone.events.emit('onScreenshot'),
 
   needSpace() {

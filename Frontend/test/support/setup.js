@@ -3,7 +3,7 @@
  * the app's, runs as it does on a phone. Tests steer the stand-ins through `phone`.
  */
 import 'react-native-gesture-handler/jestSetup.js';
-import { AppState, Linking, Platform, UIManager } from 'react-native';
+import { AppState, Dimensions, Linking, Platform, UIManager } from 'react-native';
 import { ExpoAudio } from './native/audio.js';
 import { CameraView, ExpoCamera } from './native/camera.jsx';
 import { ExpoCrypto, ExpoCryptoAES } from './native/crypto.js';
@@ -13,7 +13,7 @@ import { ExpoFetchModule, ExpoNetwork, WebSocket, XMLHttpRequest } from './nativ
 import { ExpoSQLite } from './native/sqlite.js';
 import * as systemModules from './native/system.js';
 import { ExpoVideo, ExpoVideoThumbnails } from './native/video.js';
-import { addListener, phone } from './phone.js';
+import { addListener, DISPLAY, phone } from './phone.js';
 
 jest.mock('@react-native-async-storage/async-storage', () =>
   jest.requireActual('@react-native-async-storage/async-storage/jest/async-storage-mock'),
@@ -56,7 +56,9 @@ const { requireNativeModule, requireNativeViewManager } = core;
 core.requireNativeModule = (name) => MODULES[name] ?? requireNativeModule(name);
 core.requireNativeViewManager = (name) => VIEWS[name] ?? requireNativeViewManager(name);
 
-Object.assign(globalThis, { WebSocket, XMLHttpRequest });
+// Not imported above, because loading these loads Expo's fetch, which needs its stand-in by then.
+Object.assign(globalThis, jest.requireActual('./webGlobals.js'), { WebSocket, XMLHttpRequest });
+Dimensions.set({ window: DISPLAY, screen: DISPLAY });
 AppState.addEventListener = addListener;
 Linking.addEventListener = addListener;
 Linking.getInitialURL = async () => phone.launchLink;

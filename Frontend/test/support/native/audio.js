@@ -45,15 +45,38 @@ export class Player extends SharedObject {
   playing = false;
   currentTime = 0;
 
+  constructor() {
+    super();
+    phone.players.add(this);
+  }
   play() {
-    this.playing = true;
+    this.setPlaying(true);
   }
   pause() {
-    this.playing = false;
+    this.setPlaying(false);
+  }
+  setPlaying(playing) {
+    if (!phone.players.has(this)) throw new Error('The shared object was already released');
+    this.playing = playing;
+  }
+  release() {
+    phone.players.delete(this);
   }
 }
 
 class AudioPlayer extends Player {
+  constructor(_source, _updateInterval, keepsSession) {
+    super();
+    this.keepsSession = keepsSession;
+  }
+  play() {
+    if (isIos && phone.onCall) throw new Error('Session activation failed');
+    super.play();
+  }
+  pause() {
+    super.pause();
+    if (isIos && !this.keepsSession) phone.players.forEach((player) => player.setPlaying(false));
+  }
   async seekTo(seconds) {
     this.currentTime = seconds;
   }
