@@ -70,9 +70,11 @@ export const addFriends = (tx, { id, requesterId, addresseeId }) =>
     [id, requesterId, addresseeId],
   );
 
-/** Returns whether they were friends. Their places in each other's groups go too. */
-export const removeFriends = async (tx, oneId, otherId) =>
-  (await tx.run(`DELETE FROM friendships WHERE ${OF_PAIR} AND state = 'accepted'`, [
-    oneId,
-    otherId,
-  ])) > 0;
+/** Returns those who were the member's friends. Their places in each other's groups go too. */
+export const removeFriends = (tx, memberId, otherIds) =>
+  tx.column(
+    `DELETE FROM friendships WHERE id = ANY(ARRAY(
+       SELECT friendship_id FROM friends WHERE user_id = $1 AND friend_id = ANY($2)))
+     RETURNING ${OTHER_ID}`,
+    [memberId, otherIds],
+  );

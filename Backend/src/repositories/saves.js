@@ -9,11 +9,14 @@ export const add = (tx, userId, postId) =>
 export const remove = (tx, userId, postId) =>
   tx.run('DELETE FROM saves WHERE user_id = $1 AND post_id = $2', [userId, postId]);
 
-export const removeOfOwner = (tx, userId, ownerId) =>
+const OWNER = '(SELECT owner_id FROM posts WHERE id = v.post_id)';
+
+/** The member's saves of the others' posts, and theirs of the member's. */
+export const removeBetween = (tx, memberId, otherIds) =>
   tx.run(
     `DELETE FROM saves v
-     WHERE user_id = $1 AND (SELECT owner_id FROM posts WHERE id = v.post_id) = $2`,
-    [userId, ownerId],
+     WHERE (user_id = $1 AND ${OWNER} = ANY($2)) OR (user_id = ANY($2) AND ${OWNER} = $1)`,
+    [memberId, otherIds],
   );
 
 /**

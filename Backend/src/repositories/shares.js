@@ -45,7 +45,8 @@ const remover =
 
 export const removeOne = remover('owner_id = $1 AND post_id = $2 AND recipient_id = $3');
 export const removeOfPost = remover('owner_id = $1 AND post_id = $2');
-export const removeGiven = remover('owner_id = $1 AND recipient_id = $2');
+export const removeGiven = remover('owner_id = $1 AND recipient_id = ANY($2)');
+export const removeReceived = remover('recipient_id = $1 AND owner_id = ANY($2)');
 
 export const closeLinks = (tx, ownerId, { postId, userId }) =>
   tx.rows(

@@ -26,21 +26,32 @@ export default function createRevocation({ events, hooks }) {
     hintAudience,
     afterNarrowing,
 
-    /** All that an unfriend does, both ways. The caller holds the pair's lock. */
-    async separate(tx, oneId, otherId) {
-      const given = await shares.removeGiven(tx, oneId, otherId);
-      const received = await shares.removeGiven(tx, otherId, oneId);
-      const wereFriends = await friendships.removeFriends(tx, oneId, otherId);
+    /** All that an unfriend does, both ways, with each of the others. The caller holds their locks. */
+    async separate(tx, memberId, ...otherIds) {
+      const everyone = [memberId, ...otherIds];
+      const [given, received, formerFriendIds] = await Promise.all([
+        shares.removeGiven(tx, memberId, otherIds),
+        shares.removeReceived(tx, memberId, otherIds),
+        friendships.removeFriends(tx, memberId, otherIds),
+        saves.removeBetween(tx, memberId, otherIds),
+        // Each may have been the other's way to a third person's posts.
+        saves.pruneOfMembers(tx, everyone),
+      ]);
 
-      // Each may have been the other's way to a third person's posts.
-      await saves.pruneOfMembers(tx, [oneId, otherId]);
-      await saves.removeOfOwner(tx, oneId, otherId);
-      await saves.removeOfOwner(tx, otherId, oneId);
-      await afterNarrowing(tx, oneId, given);
-      await afterNarrowing(tx, otherId, received);
+      // Anyone else can have lost a post only with a link.
+      const links = [...given, ...received].filter(({ linkChanged }) => linkChanged);
+      for (const ownerId of distinct(links, 'ownerId')) {
+        await afterNarrowing(
+          tx,
+          ownerId,
+          links.filter((link) => link.ownerId === ownerId),
+        );
+      }
 
-      if (wereFriends) await hooks.run('friendshipEnded', tx, oneId, otherId);
-      events.hint(tx, [oneId, otherId], HINT_TOPICS);
+      await Promise.all(
+        formerFriendIds.map((id) => hooks.run('friendshipEnded', tx, memberId, id)),
+      );
+      events.hint(tx, everyone, HINT_TOPICS);
     },
   };
 }
