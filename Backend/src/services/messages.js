@@ -10,7 +10,7 @@ import { FRIENDS_ONLY } from './threads.js';
 const LOST_RACES = new Set(['23505', '23503', '40P01']);
 const ATTEMPTS = 5;
 
-const labelOf = ({ threadId, senderId, id }) => `message ${threadId} ${senderId} ${id}`;
+export const labelOf = ({ threadId, senderId, id }) => `message ${threadId} ${senderId} ${id}`;
 
 export default function createMessages({ db, vault, events, services }) {
   function reveal(row) {
