@@ -1,4 +1,5 @@
 import { registerRootComponent } from 'expo';
+import { useEffect } from 'react';
 import App from './App.jsx';
 import { readApiUrl } from './src/config/apiUrl.js';
 import { createPhoneDevices } from './src/devices/index.js';
@@ -7,6 +8,7 @@ const apiUrl = readApiUrl(process.env.EXPO_PUBLIC_API_URL);
 const devices = createPhoneDevices();
 
 function Alcove() {
+  useEffect(() => () => devices.screenshots.noteWindowClosed(), []);
   return <App apiUrl={apiUrl} devices={devices} />;
 }
 

@@ -12,6 +12,8 @@ const EMAIL = 'maya@example.com';
 const TABS = ['Friends', 'Chats', 'You', 'Feed'];
 const WORKING_FOLDERS = ['Audio', 'Camera', 'ImageManipulator', 'Upload', 'VideoThumbnails'];
 
+const complaints = ['error', 'warn'].map((level) => jest.spyOn(console, level));
+
 let server;
 
 const call = (name, argument) => act(() => server.call(name, argument));
@@ -37,6 +39,7 @@ beforeAll(async () => {
   server = await startServer();
 });
 beforeEach(() => launch(server.url));
+afterEach(() => expect(complaints.flatMap(({ mock }) => mock.calls.splice(0))).toEqual([]));
 afterAll(() => quit().finally(server.close));
 
 // One member's first day. Each test carries on from the one before.
@@ -123,6 +126,13 @@ describe('the production entry', () => {
     }
     await goBack();
     expect(phone.players.size).toBe(0);
+  });
+
+  test('in a new window, Android blocks the screenshots that it can no longer detect', async () => {
+    await press('button', 'Open post by Jonas');
+    await expectFinished('PostDetail');
+    expect(phone.captureBlocked).toBe(!isIos);
+    expect(wordsLike(/^Jonas is told if you take a screenshot/)).toHaveLength(isIos ? 1 : 0);
   });
 
   test('every tab and route is drawn, and Back leaves it', async () => {
