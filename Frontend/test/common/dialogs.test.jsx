@@ -1,5 +1,6 @@
 import { act, fireEvent, screen, within } from '@testing-library/react-native';
 import { Modal, Platform } from 'react-native';
+import { FullWindowOverlay } from 'react-native-screens';
 import { Button } from '../../src/components/common/Button.jsx';
 import { Sheet } from '../../src/components/common/Sheet.jsx';
 import { useDialogs } from '../../src/context/DialogsContext.js';
@@ -96,3 +97,14 @@ test('the toast shows once, inside an open sheet, outlasts it and then leaves', 
   await pass(10_000);
   expect(screen.queryByText('Link copied.')).toBeNull();
 });
+
+if (Platform.OS === 'ios') {
+  test('each toast is laid on the window anew, above any screen opened since the last', () => {
+    const { store } = renderConfirm();
+    const [first, second] = ['Your draft is kept.', 'Nothing was recorded.'].map((text) => {
+      act(() => void store.dispatch(toastShown({ text })));
+      return screen.UNSAFE_getByType(FullWindowOverlay);
+    });
+    expect(second === first).toBe(false);
+  });
+}

@@ -26,8 +26,9 @@ export function ToastHost() {
 
   if (!toast || !onTop) return null;
   if (Platform.OS !== 'ios') return <Toast toast={toast} />;
+  // A modal screen covers an overlay that was there before it, so each toast gets a new one.
   return (
-    <FullWindowOverlay unstable_accessibilityContainerViewIsModal={false}>
+    <FullWindowOverlay key={toast.id} unstable_accessibilityContainerViewIsModal={false}>
       <Toast toast={toast} />
     </FullWindowOverlay>
   );
