@@ -11,12 +11,11 @@ export function useWall(after) {
   const online = useSelector(selectOnline);
   const { next } = wall;
 
-  const fetchNext = useCallback(async () => {
-    const { data: page } = await fetchPage(next);
-    if (!page) return;
-    setWall((held) =>
-      held.next === next ? { ...page, founders: held.founders.concat(page.founders) } : held,
-    );
+  const fetchNext = useCallback(() => {
+    // A page that was asked for twice is added once.
+    const adding = (page) => (held) =>
+      held.next === next ? { ...page, founders: held.founders.concat(page.founders) } : held;
+    fetchPage(next).then(({ data }) => data && setWall(adding(data)));
   }, [fetchPage, next]);
 
   // A page that failed is still wanted, so it is asked for again when the connection changes.
