@@ -55,7 +55,7 @@ export function createActor(phone, friends, { pick, chance }) {
     if (chance(0.1)) {
       await phone.call('sharing.remove', postId);
       expected.posts.delete(postId);
-    } else if (chance(0.1)) {
+    } else if (chance(0.12)) {
       await phone.call('sharing.makePrivate', postId);
       expected.posts.set(postId, null);
     } else if (audience.size > 1 && audience.has(userId) && chance(0.6)) {
