@@ -13,7 +13,7 @@ export default function createDeletion({ db, events, services }) {
     // Read again, because a request may have been accepted before the lock was ours.
     const friendIds = await users.lock(tx, await deletion.friendIds(tx, memberId));
     // A cascade alone would leave the saves of posts that reached friends through this member.
-    for (const friendId of friendIds) await services.revocation.separate(tx, memberId, friendId);
+    await services.revocation.separate(tx, memberId, ...friendIds);
     events.hint(tx, await deletion.acquaintanceIds(tx, memberId), HINT_TOPICS);
 
     await reports.eraseNotesOf(tx, memberId);

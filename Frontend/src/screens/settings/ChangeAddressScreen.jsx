@@ -5,6 +5,7 @@ import { AppText } from '../../components/common/AppText.jsx';
 import { Header } from '../../components/common/Header.jsx';
 import { OfflineBanner } from '../../components/common/OfflineBanner.jsx';
 import { Screen } from '../../components/common/Screen.jsx';
+import { useBackStep } from '../../hooks/useBackStep.js';
 import { useToast } from '../../hooks/useToast.js';
 import {
   useChangeAddressMutation,
@@ -17,6 +18,8 @@ export function ChangeAddressScreen({ navigation }) {
   const proving = useChangeAddressMutation();
   const toast = useToast();
   const written = address?.email ?? address?.phone;
+  const startOver = () => setAddress(null);
+  useBackStep(Boolean(address), startOver);
 
   function finish() {
     toast(`You now sign in with ${written}.`, 'good');
@@ -24,7 +27,7 @@ export function ChangeAddressScreen({ navigation }) {
   }
 
   return (
-    <Screen scroll header={<Header back title="New address" />}>
+    <Screen scroll header={<Header back={address ? startOver : true} title="New address" />}>
       <OfflineBanner text="You’re offline. Changing your address needs a connection." />
       <AppText role="heading" variant="title">
         {address ? 'Enter the code' : 'Where should your codes go?'}
@@ -41,7 +44,7 @@ export function ChangeAddressScreen({ navigation }) {
             proving={proving}
             sending={sending}
             onProven={finish}
-            onBack={() => setAddress(null)}
+            onBack={startOver}
           />
         </>
       ) : (
