@@ -1,5 +1,4 @@
-const counted = (count, noun) =>
-  `${count.toLocaleString('en-US')} ${noun}${count === 1 ? '' : 's'}`;
+import { counted } from '../../utils/numbers.js';
 
 export const postCount = (count) => counted(count, 'post');
 

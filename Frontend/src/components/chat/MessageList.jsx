@@ -1,11 +1,10 @@
-import { FlashList } from '@shopify/flash-list';
 import ArrowDown from 'lucide-react-native/icons/arrow-down';
 import { useEffect, useMemo } from 'react';
 import { StyleSheet, View } from 'react-native';
 import { useNow } from '../../hooks/useNow.js';
 import { colors, space } from '../../utils/theme.js';
 import { IconButton } from '../common/IconButton.jsx';
-import { ListCell } from '../common/ListCell.jsx';
+import { List } from '../common/List.jsx';
 import { Bubble } from './Bubble.jsx';
 import { useFollowEnd } from './useFollowEnd.js';
 import { useMessageMenu } from './useMessageMenu.js';
@@ -37,14 +36,13 @@ export function MessageList({ messages, hasEarlier, name, header, onStartReached
 
   return (
     <View style={styles.fill}>
-      <FlashList
+      <List
         {...listProps}
         data={messages}
         keyExtractor={idOf}
         renderItem={renderItem}
-        CellRendererComponent={ListCell}
         ListHeaderComponent={header}
-        maintainVisibleContentPosition={FROM_THE_BOTTOM}
+        anchor={FROM_THE_BOTTOM}
         onStartReached={onStartReached}
         onStartReachedThreshold={1}
         contentContainerStyle={styles.content}

@@ -29,11 +29,14 @@ export function AppText({ variant = 'body', tone = 'text', align, style, childre
   );
 }
 
+/** The serif's own digits are small, and its 0 looks like its o. */
+const serif = { fontFamily: fonts.serif, fontVariant: ['lining-nums'] };
+
 const styles = StyleSheet.create({
-  hero: { fontFamily: fonts.serif, fontSize: fontSizes.hero, lineHeight: 48 },
-  display: { fontFamily: fonts.serif, fontSize: fontSizes.display, lineHeight: 42 },
-  title: { fontFamily: fonts.serif, fontSize: fontSizes.xxl, lineHeight: 34 },
-  subtitle: { fontFamily: fonts.serif, fontSize: fontSizes.xl, lineHeight: 28 },
+  hero: { ...serif, fontSize: fontSizes.hero, lineHeight: 48 },
+  display: { ...serif, fontSize: fontSizes.display, lineHeight: 42 },
+  title: { ...serif, fontSize: fontSizes.xxl, lineHeight: 34 },
+  subtitle: { ...serif, fontSize: fontSizes.xl, lineHeight: 28 },
   heading: { fontFamily: fonts.bold, fontSize: fontSizes.lg, lineHeight: 23 },
   strong: { fontFamily: fonts.bold, fontSize: fontSizes.md, lineHeight: 20 },
   body: { fontFamily: fonts.regular, fontSize: fontSizes.md, lineHeight: 22 },

@@ -1,6 +1,7 @@
 import { textLength } from '@alcove/common/text.js';
 import { useState } from 'react';
 import { StyleSheet, TextInput, View } from 'react-native';
+import { grouped } from '../../utils/numbers.js';
 import { colors, fonts, fontSizes, radius, sizes, space } from '../../utils/theme.js';
 import { AppText } from './AppText.jsx';
 import { SectionLabel } from './SectionLabel.jsx';
@@ -23,8 +24,6 @@ export function Input({
   limit,
   style,
   inputStyle,
-  onFocus,
-  onBlur,
   ...rest
 }) {
   if (!label) throw new Error('A field needs a label.');
@@ -46,14 +45,8 @@ export function Input({
           placeholderTextColor={colors.quiet}
           selectionColor={colors.accent}
           keyboardAppearance="dark"
-          onFocus={(event) => {
-            setFocused(true);
-            onFocus?.(event);
-          }}
-          onBlur={(event) => {
-            setFocused(false);
-            onBlur?.(event);
-          }}
+          onFocus={() => setFocused(true)}
+          onBlur={() => setFocused(false)}
           style={[
             styles.input,
             Icon && styles.besideIcon,
@@ -82,7 +75,7 @@ export function Input({
           </AppText>
           {counted ? (
             <AppText variant="small" tone={over ? 'danger' : 'quiet'}>
-              {`${length.toLocaleString('en-US')} / ${limit.toLocaleString('en-US')}`}
+              {`${grouped(length)} / ${grouped(limit)}`}
             </AppText>
           ) : null}
         </View>

@@ -2,11 +2,11 @@ import { View } from 'react-native';
 import Svg, { Circle, Path } from 'react-native-svg';
 import { colors } from '../../utils/theme.js';
 
-/** Alcove's mark: an arch around a coral dot. size: its height. */
-export function Mark({ size = 64 }) {
+/** Alcove's mark: an arch around a coral dot. */
+export function Mark() {
   return (
     <View accessible role="img" aria-label="Alcove">
-      <Svg width={(size * 56) / 64} height={size} viewBox="0 0 56 64">
+      <Svg width={56} height={64} viewBox="0 0 56 64">
         <Path
           d="M4 61V28a24 24 0 0 1 48 0v33"
           fill="none"

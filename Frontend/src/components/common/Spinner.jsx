@@ -2,10 +2,8 @@ import { ActivityIndicator, StyleSheet } from 'react-native';
 import { colors, space } from '../../utils/theme.js';
 
 /** A coral spinner in the middle of the room it is given. */
-export function Spinner({ label = 'Loading', style }) {
-  return (
-    <ActivityIndicator aria-label={label} color={colors.accent} style={[styles.spinner, style]} />
-  );
+export function Spinner({ label = 'Loading' }) {
+  return <ActivityIndicator aria-label={label} color={colors.accent} style={styles.spinner} />;
 }
 
 const styles = StyleSheet.create({

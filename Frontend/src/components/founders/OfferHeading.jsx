@@ -4,7 +4,7 @@ import { fonts, space } from '../../utils/theme.js';
 import { AppText } from '../common/AppText.jsx';
 import { Avatar } from '../common/Avatar.jsx';
 import { Disc } from '../common/Disc.jsx';
-import { headline, TALL_DIGITS } from './words.js';
+import { headline } from './words.js';
 
 /** While numbers are left, the member sees their own picture as it would look with the badge. */
 export function OfferHeading({ me, standing }) {
@@ -20,7 +20,7 @@ export function OfferHeading({ me, standing }) {
       </View>
       <AppText role="heading" variant="title" align="center">
         {lead}{' '}
-        <AppText variant="title" tone="founder" style={[styles.stress, TALL_DIGITS]}>
+        <AppText variant="title" tone="founder" style={styles.stress}>
           {stress}
         </AppText>
       </AppText>

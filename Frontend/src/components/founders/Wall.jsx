@@ -1,18 +1,19 @@
-import { FlashList } from '@shopify/flash-list';
 import CircleAlert from 'lucide-react-native/icons/circle-alert';
 import Star from 'lucide-react-native/icons/star';
 import { StyleSheet } from 'react-native';
+import { grouped } from '../../utils/numbers.js';
 import { space } from '../../utils/theme.js';
 import { AppText } from '../common/AppText.jsx';
 import { Button } from '../common/Button.jsx';
 import { Card } from '../common/Card.jsx';
 import { EmptyState } from '../common/EmptyState.jsx';
+import { List } from '../common/List.jsx';
 import { Notice } from '../common/Notice.jsx';
 import { QueryState } from '../common/QueryState.jsx';
 import { Spinner } from '../common/Spinner.jsx';
 import { useWall } from './useWall.js';
 import { WallRow } from './WallRow.jsx';
-import { ALL_PLACES, grouped, TALL_DIGITS } from './words.js';
+import { ALL_PLACES } from './words.js';
 
 const SCREENS_AHEAD = 4;
 const keyOf = ({ number }) => String(number);
@@ -20,7 +21,7 @@ const keyOf = ({ number }) => String(number);
 function Count({ total }) {
   return (
     <Card tone="founder" style={styles.count}>
-      <AppText role="heading" variant="title" style={TALL_DIGITS}>
+      <AppText role="heading" variant="title">
         <AppText variant="title" tone="founder">
           {grouped(total)}
         </AppText>
@@ -47,7 +48,7 @@ export function Wall({ after, myNumber }) {
   const { founders, total, next, error, isLoading, wantMore, retry } = useWall(after);
   return (
     <QueryState query={{ data: total, error, isFetching: isLoading, refetch: retry }}>
-      <FlashList
+      <List
         tabIndex={0}
         data={founders}
         keyExtractor={keyOf}

@@ -1,10 +1,11 @@
 import { memo } from 'react';
 import { StyleSheet, View } from 'react-native';
-import { colors, radius, space } from '../../utils/theme.js';
+import { grouped } from '../../utils/numbers.js';
+import { colors } from '../../utils/theme.js';
 import { AppText } from '../common/AppText.jsx';
 import { Avatar } from '../common/Avatar.jsx';
+import { cardSlice } from '../common/cardSlice.js';
 import { Tag } from '../common/Tag.jsx';
-import { grouped } from './words.js';
 
 const DIGIT_WIDTH = 11;
 
@@ -13,7 +14,7 @@ export const WallRow = memo(function WallRow({ founder, isMine, isFirst, isLast 
   const number = `#${grouped(founder.number)}`;
   const { displayName } = founder;
   return (
-    <View style={[styles.slice, isFirst && styles.first, isLast && styles.last]}>
+    <View style={cardSlice(isFirst, isLast)}>
       <View
         accessible
         role="group"
@@ -44,25 +45,6 @@ export const WallRow = memo(function WallRow({ founder, isMine, isFirst, isLast 
 });
 
 const styles = StyleSheet.create({
-  slice: {
-    paddingHorizontal: space.md,
-    borderLeftWidth: 1,
-    borderRightWidth: 1,
-    borderColor: colors.hairline,
-    backgroundColor: colors.card,
-  },
-  first: {
-    paddingTop: space.sm,
-    borderTopWidth: 1,
-    borderTopLeftRadius: radius.lg,
-    borderTopRightRadius: radius.lg,
-  },
-  last: {
-    paddingBottom: space.sm,
-    borderBottomWidth: 1,
-    borderBottomLeftRadius: radius.lg,
-    borderBottomRightRadius: radius.lg,
-  },
   row: { minHeight: 56, flexDirection: 'row', alignItems: 'center', gap: 12 },
   name: { flex: 1 },
   rule: { flex: 1, height: 1, backgroundColor: colors.hairline },

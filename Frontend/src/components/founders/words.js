@@ -1,12 +1,7 @@
 import { LIMITS } from '@alcove/common/limits.js';
-
-/** 1204 → "1,204". `toLocaleString` would leave the engine for each row of the Wall on Android. */
-export const grouped = (number) => String(number).replace(/\B(?=(\d{3})+$)/g, ',');
+import { grouped } from '../../utils/numbers.js';
 
 export const ALL_PLACES = grouped(LIMITS.founders);
-
-/** The serif's own 0 looks like its o. */
-export const TALL_DIGITS = { fontVariant: ['lining-nums'] };
 
 const FOUNDER_BODIES = {
   active: 'Thank you for backing Alcove. Your subscription is active.',

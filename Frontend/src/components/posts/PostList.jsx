@@ -1,5 +1,4 @@
 import { useScrollToTop } from '@react-navigation/native';
-import { FlashList } from '@shopify/flash-list';
 import { useEffect, useMemo, useRef, useState } from 'react';
 import { StyleSheet, View } from 'react-native';
 import { useScreenshotGuard } from '../../hooks/useScreenshotGuard.js';
@@ -10,6 +9,7 @@ import {
   useRefreshPostsMutation,
 } from '../../store/slices/posts.js';
 import { space } from '../../utils/theme.js';
+import { List } from '../common/List.jsx';
 import { PullToRefresh } from '../common/PullToRefresh.jsx';
 import { QueryState } from '../common/QueryState.jsx';
 import { Spinner } from '../common/Spinner.jsx';
@@ -23,6 +23,7 @@ const LOAD_AHEAD = 8;
  * this gap, so a new post comes into view. Further down it is a post, so the reader is not moved.
  */
 const TOP_GAP = { id: 'top' };
+const ANCHORED = { disabled: false };
 
 const rowType = (row) => (row === TOP_GAP ? 'gap' : row.items[0]?.kind);
 
@@ -74,9 +75,10 @@ export function PostList({ list, ownerId, columns = 1, gap, header, empty, rende
   }, [loadMore, name, wantsMore, posts.length]);
 
   return (
-    <FlashList
+    <List
       ref={scroller}
       data={rows}
+      anchor={ANCHORED}
       numColumns={columns}
       keyExtractor={(row) => row.id}
       getItemType={rowType}

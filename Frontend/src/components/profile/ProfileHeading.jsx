@@ -1,13 +1,13 @@
 import Star from 'lucide-react-native/icons/star';
 import { StyleSheet, View } from 'react-native';
 import { nameOf } from '../../utils/names.js';
+import { grouped } from '../../utils/numbers.js';
 import { fonts, space } from '../../utils/theme.js';
 import { AppText } from '../common/AppText.jsx';
 import { Avatar } from '../common/Avatar.jsx';
 import { Tag } from '../common/Tag.jsx';
 
-const founderLabel = (number) =>
-  number ? `Founder #${number.toLocaleString('en-US')}` : 'Founder';
+const founderLabel = (number) => (number ? `Founder #${grouped(number)}` : 'Founder');
 
 /** A person, large: picture, names and founder tag. children: further tags. */
 export function ProfileHeading({ user, children }) {

@@ -1,3 +1,5 @@
+import { grouped } from '../../utils/numbers.js';
+
 /** For each thing done about a person: what is said first, if anything, and what after. */
 export const QUESTIONS = {
   Mute: (name, { isFriend }) => ({
@@ -38,7 +40,7 @@ export const QUESTIONS = {
 export const closeLinksQuestion = (name, count) => ({
   title: 'Switch off your links?',
   body: `${
-    count === 1 ? 'One of your posts is' : `${count.toLocaleString('en-US')} of your posts are`
+    count === 1 ? 'One of your posts is' : `${grouped(count)} of your posts are`
   } open to friends of friends, so ${name} might still see ${
     count === 1 ? 'it' : 'them'
   } through someone you both know. With links off, only the people you chose can.`,

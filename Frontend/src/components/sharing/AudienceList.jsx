@@ -1,13 +1,15 @@
-import { FlashList } from '@shopify/flash-list';
 import X from 'lucide-react-native/icons/x';
 import { useMemo, useState } from 'react';
 import { StyleSheet, View } from 'react-native';
 import { useNow } from '../../hooks/useNow.js';
 import { nameFilter } from '../../utils/names.js';
-import { colors, radius, space } from '../../utils/theme.js';
+import { grouped } from '../../utils/numbers.js';
+import { space } from '../../utils/theme.js';
 import { shortAgo } from '../../utils/time.js';
 import { AppText } from '../common/AppText.jsx';
+import { cardSlice } from '../common/cardSlice.js';
 import { IconButton } from '../common/IconButton.jsx';
+import { List } from '../common/List.jsx';
 import { PersonRow } from '../common/PersonRow.jsx';
 import { SectionLabel } from '../common/SectionLabel.jsx';
 import { FilterInput } from '../common/FilterInput.jsx';
@@ -48,7 +50,7 @@ function Row({ row: { person, first, last, heading, editable }, now, actions }) 
         user={user}
         {...detailOf(person, now)}
         right={controls}
-        style={[styles.row, first && styles.first, last && styles.last]}
+        style={[cardSlice(first, last), styles.row]}
       />
     </>
   );
@@ -80,19 +82,15 @@ export function AudienceList({ audience, actions, header, note }) {
   }, [typed, recipients, otherScreenshots]);
 
   return (
-    <FlashList
+    <List
       data={rows}
       keyExtractor={({ person }) => person.user?.id ?? person.screenshotAt}
       renderItem={({ item }) => <Row row={item} now={now} actions={actions} />}
-      maintainVisibleContentPosition={{ disabled: true }}
-      keyboardShouldPersistTaps="handled"
       ListHeaderComponent={
         <View style={styles.header}>
           {/* The post makes way, so that the matches show above the keyboard. */}
           {typed ? null : header}
-          <SectionLabel>
-            Who can see it{many && ` · ${recipients.length.toLocaleString('en-US')}`}
-          </SectionLabel>
+          <SectionLabel>Who can see it{many && ` · ${grouped(recipients.length)}`}</SectionLabel>
           {many || typed ? (
             <FilterInput label="Find someone" value={typed} onChangeText={setTyped} />
           ) : null}
@@ -109,24 +107,5 @@ const styles = StyleSheet.create({
   content: { padding: space.md },
   header: { gap: 12, paddingBottom: 12 },
   heading: { paddingTop: space.md, paddingBottom: 12 },
-  row: {
-    paddingLeft: space.md,
-    paddingRight: 12,
-    borderLeftWidth: 1,
-    borderRightWidth: 1,
-    borderColor: colors.hairline,
-    backgroundColor: colors.card,
-  },
-  first: {
-    paddingTop: space.sm,
-    borderTopWidth: 1,
-    borderTopLeftRadius: radius.lg,
-    borderTopRightRadius: radius.lg,
-  },
-  last: {
-    paddingBottom: space.sm,
-    borderBottomWidth: 1,
-    borderBottomLeftRadius: radius.lg,
-    borderBottomRightRadius: radius.lg,
-  },
+  row: { paddingRight: 12 },
 });

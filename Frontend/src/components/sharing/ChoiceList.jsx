@@ -1,7 +1,7 @@
-import { FlashList } from '@shopify/flash-list';
 import { StyleSheet, View } from 'react-native';
 import { space } from '../../utils/theme.js';
 import { AppText } from '../common/AppText.jsx';
+import { List } from '../common/List.jsx';
 import { SectionLabel } from '../common/SectionLabel.jsx';
 import { Tappable } from '../common/Tappable.jsx';
 import { FriendChoice, GroupChoice } from './ChoiceRow.jsx';
@@ -62,13 +62,11 @@ export function ChoiceList({ sections, choice, header, emptyText }) {
   }
 
   return (
-    <FlashList
+    <List
       data={rowsOf(sections)}
       keyExtractor={(row) => row.key}
       getItemType={(row) => row.type}
       renderItem={renderRow}
-      maintainVisibleContentPosition={{ disabled: true }}
-      keyboardShouldPersistTaps="handled"
       ListHeaderComponent={header}
       ListEmptyComponent={
         <AppText tone="quiet" align="center" style={styles.empty}>

@@ -1,7 +1,8 @@
+import { counted, grouped } from '../../utils/numbers.js';
+
 const NAMED_LINKS = 3;
 
-export const friendCount = (count) =>
-  `${count.toLocaleString('en-US')} ${count === 1 ? 'friend' : 'friends'}`;
+export const friendCount = (count) => counted(count, 'friend');
 
 /** "Jonas", "Jonas or Priya", "Jonas, Priya or 5 others". */
 export function anyOf(users) {
@@ -9,7 +10,7 @@ export function anyOf(users) {
   const others = names.length - (NAMED_LINKS - 1);
   const parts =
     names.length > NAMED_LINKS
-      ? [...names.slice(0, NAMED_LINKS - 1), `${others.toLocaleString('en-US')} others`]
+      ? [...names.slice(0, NAMED_LINKS - 1), `${grouped(others)} others`]
       : names;
   return parts.length > 1 ? `${parts.slice(0, -1).join(', ')} or ${parts.at(-1)}` : parts[0];
 }

@@ -1,5 +1,6 @@
 import { StyleSheet, View } from 'react-native';
 import { byteSize } from '../../utils/bytes.js';
+import { counted, grouped } from '../../utils/numbers.js';
 import { colors, radius, space } from '../../utils/theme.js';
 import { AppText } from '../common/AppText.jsx';
 import { Card } from '../common/Card.jsx';
@@ -7,8 +8,8 @@ import { ListRow } from '../common/ListRow.jsx';
 
 function describeOwn({ posts, privatePosts }) {
   if (!posts) return 'None on this phone';
-  const all = posts === 1 ? '1 post' : `${posts.toLocaleString('en-US')} posts`;
-  return privatePosts ? `${all}, ${privatePosts.toLocaleString('en-US')} private` : all;
+  const all = counted(posts, 'post');
+  return privatePosts ? `${all}, ${grouped(privatePosts)} private` : all;
 }
 
 /** How much of the phone Alcove takes, and for what. */

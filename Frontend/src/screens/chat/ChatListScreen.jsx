@@ -1,5 +1,4 @@
 import { useScrollToTop } from '@react-navigation/native';
-import { FlashList } from '@shopify/flash-list';
 import MessageCircle from 'lucide-react-native/icons/message-circle';
 import SquarePen from 'lucide-react-native/icons/square-pen';
 import { useRef } from 'react';
@@ -9,7 +8,7 @@ import { ChatRow } from '../../components/chat/ChatRow.jsx';
 import { EmptyState } from '../../components/common/EmptyState.jsx';
 import { Header } from '../../components/common/Header.jsx';
 import { IconButton } from '../../components/common/IconButton.jsx';
-import { ListCell } from '../../components/common/ListCell.jsx';
+import { List } from '../../components/common/List.jsx';
 import { OfflineBanner } from '../../components/common/OfflineBanner.jsx';
 import { PullToRefresh } from '../../components/common/PullToRefresh.jsx';
 import { QueryState } from '../../components/common/QueryState.jsx';
@@ -21,8 +20,6 @@ import { selectOnline } from '../../store/slices/session.js';
 import { space } from '../../utils/theme.js';
 
 const userIdOf = ({ user }) => user.id;
-/** A chat with a new message moves to the top, where holding on to the old first row would hide it. */
-const UNANCHORED = { disabled: true };
 
 export function ChatListScreen({ navigation }) {
   const query = useChatListQuery();
@@ -47,15 +44,13 @@ export function ChatListScreen({ navigation }) {
     <Screen header={<Header large title="Chats" right={newChat} />}>
       <QueryState query={query}>
         {({ chats, settled }) => (
-          <FlashList
+          <List
             ref={list}
             data={chats}
             keyExtractor={userIdOf}
             renderItem={({ item }) => <ChatRow chat={item} now={now} />}
-            CellRendererComponent={ListCell}
             ListHeaderComponent={<OfflineBanner style={styles.banner} />}
             ListEmptyComponent={settled || !online ? none : <Spinner />}
-            maintainVisibleContentPosition={UNANCHORED}
             refreshControl={<PullToRefresh refreshing={isLoading} onRefresh={() => refresh()} />}
             contentContainerStyle={styles.content}
           />

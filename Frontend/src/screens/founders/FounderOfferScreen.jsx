@@ -12,9 +12,10 @@ import { OfferActions } from '../../components/founders/OfferActions.jsx';
 import { OfferHeading } from '../../components/founders/OfferHeading.jsx';
 import { OfferTerms } from '../../components/founders/OfferTerms.jsx';
 import { PurchaseNotice } from '../../components/founders/PurchaseNotice.jsx';
-import { ALL_PLACES, grouped } from '../../components/founders/words.js';
+import { ALL_PLACES } from '../../components/founders/words.js';
 import { useFounderOfferQuery, usePurchaseProgressQuery } from '../../store/slices/founders.js';
 import { selectMe, selectOnline } from '../../store/slices/session.js';
+import { grouped } from '../../utils/numbers.js';
 import { colors } from '../../utils/theme.js';
 
 const NOT_ON_SALE = 'This version of Alcove cannot take subscriptions. Everything else is free.';

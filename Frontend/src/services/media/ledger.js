@@ -5,7 +5,7 @@ const MIB = 1024 * 1024;
 export const CACHE_BYTES = 1024 * MIB;
 /** On a phone that is nearly full the cache shrinks, so that there is still room to capture. */
 const SPARE_DISK_BYTES = 500 * MIB;
-export const SMALLEST_CACHE_BYTES = 16 * MIB;
+const SMALLEST_CACHE_BYTES = 16 * MIB;
 /** Scrolling uses files far too often to write each use down by itself. */
 const SAVE_USES_AFTER_MS = 5000;
 
