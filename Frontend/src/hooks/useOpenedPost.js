@@ -1,5 +1,7 @@
 import { useNavigation } from '@react-navigation/native';
 import { useEffect } from 'react';
+import { useSelector } from 'react-redux';
+import { selectListedPost } from '../store/slices/listedPost.js';
 import { useOpenPostMutation, usePostQuery } from '../store/slices/posts.js';
 
 /**
@@ -8,7 +10,11 @@ import { useOpenPostMutation, usePostQuery } from '../store/slices/posts.js';
  */
 export function useOpenedPost(postId) {
   const navigation = useNavigation();
-  const { data: post, error } = usePostQuery(postId);
+  const { data, error } = usePostQuery(postId);
+  // The card that was tapped stands in until the post is read, so that no spinner flashes.
+  const post = useSelector((state) =>
+    data === undefined ? selectListedPost(state, postId) : data,
+  );
   const [open, opening] = useOpenPostMutation();
   const marked = Boolean(post?.screenshotUnseen);
   const localId = post?.serverId === postId ? post.id : postId;

@@ -8,6 +8,7 @@ import {
   useSharePostMutation,
   useUnsharePostMutation,
 } from '../store/slices/posts.js';
+import { leave } from '../utils/moves.js';
 
 /** What an owner can do to a post. Each step that loses or reveals something asks first. */
 export function useOwnPostActions(post, recipients) {
@@ -48,7 +49,7 @@ export function useOwnPostActions(post, recipients) {
       });
       if (!agreed) return;
       const { error } = await deletePost(postId);
-      if (!error) navigation.goBack();
+      if (!error) leave(navigation);
     },
 
     async makePrivate() {

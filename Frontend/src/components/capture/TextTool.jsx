@@ -3,17 +3,17 @@ import { readPostText, textLength } from '@alcove/common/text.js';
 import { useRef, useState } from 'react';
 import { Keyboard, Pressable, StyleSheet, Text, TextInput, View } from 'react-native';
 import { useSetDraftTextMutation } from '../../store/slices/drafts.js';
+import { grouped } from '../../utils/numbers.js';
 import { fonts, space } from '../../utils/theme.js';
 import { Chip } from '../common/Chip.jsx';
 import { Tag } from '../common/Tag.jsx';
 import { useAnnouncement } from '../common/useAnnouncement.js';
-import { wordsStyle } from '../posts/TextPanel.jsx';
+import { wordsGrowth, wordsStyle } from '../posts/TextPanel.jsx';
 import { ColorWash } from './ColorWash.jsx';
 import { Stage } from './Stage.jsx';
 import { Swatches } from './Swatches.jsx';
 
 const PROMPT = 'Write something…';
-const number = (count) => count.toLocaleString('en-US');
 
 /** Writes new text under `id`, or edits `item`. While `typing`, the colours give way to the keyboard. */
 export function TextTool({ id, item, typing, locked }) {
@@ -29,8 +29,9 @@ export function TextTool({ id, item, typing, locked }) {
 
   const length = textLength(text);
   const isOver = length > LIMITS.postText;
-  useAnnouncement(isOver && `Over the limit of ${number(LIMITS.postText)} characters.`);
+  useAnnouncement(isOver && `Over the limit of ${grouped(LIMITS.postText)} characters.`);
   const look = wordsStyle(text, bgColor);
+  const growth = wordsGrowth(text);
   const words = [look, !text && styles.prompt];
 
   return (
@@ -48,13 +49,16 @@ export function TextTool({ id, item, typing, locked }) {
       >
         <View style={styles.lines}>
           {/* An unseen copy gives the field its height, so that the words sit in the middle. */}
-          <Text aria-hidden style={[words, styles.unseen]}>{`${text || PROMPT}\u200B`}</Text>
+          <Text aria-hidden maxFontSizeMultiplier={growth} style={[words, styles.unseen]}>
+            {`${text || PROMPT}\u200B`}
+          </Text>
           <TextInput
             ref={field}
             aria-label="Your text"
             aria-invalid={isOver}
             accessibilityHint={isOver ? readPostText(text).error : undefined}
             multiline
+            maxFontSizeMultiplier={growth}
             readOnly={locked}
             value={text}
             onChangeText={(typed) => change({ text: typed })}
@@ -72,7 +76,7 @@ export function TextTool({ id, item, typing, locked }) {
           <Tag
             overlay
             tone={isOver ? 'danger' : 'quiet'}
-            label={`${number(length)} / ${number(LIMITS.postText)}${isOver ? ' · too long to save' : ''}`}
+            label={`${grouped(length)} / ${grouped(LIMITS.postText)}${isOver ? ' · too long to save' : ''}`}
           />
         ) : null}
         {typing ? <Chip solid label="Done" onPress={Keyboard.dismiss} /> : null}

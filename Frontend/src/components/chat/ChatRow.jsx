@@ -1,6 +1,6 @@
 import { useNavigation } from '@react-navigation/native';
 import { memo } from 'react';
-import { StyleSheet } from 'react-native';
+import { StyleSheet, useWindowDimensions } from 'react-native';
 import { nameOf } from '../../utils/names.js';
 import { space } from '../../utils/theme.js';
 import { shortAgo } from '../../utils/time.js';
@@ -19,6 +19,7 @@ function previewOf({ last, unread, draft }) {
 
 export const ChatRow = memo(function ChatRow({ chat, now }) {
   const navigation = useNavigation();
+  const { fontScale } = useWindowDimensions();
   const { user, last, at, unread } = chat;
   const [words, tone] = previewOf(chat);
   const preview = words.replace(/\s+/g, ' ');
@@ -35,7 +36,7 @@ export const ChatRow = memo(function ChatRow({ chat, now }) {
         user={user}
         detail={preview}
         detailTone={tone}
-        lines={1}
+        lines={Math.round(fontScale)}
         value={when}
         right={<CountBadge count={unread} style={styles.count} />}
       />

@@ -14,7 +14,12 @@ export function Chip({ label, icon: Icon, selected = false, solid = false, style
     <Tappable label={label} style={[styles.target, style]} {...rest}>
       <View style={[styles.pill, tone !== 'quiet' && { backgroundColor: fill, borderColor: line }]}>
         {Icon ? <Icon size={15} color={ink} /> : null}
-        <AppText variant={solid ? 'strong' : 'small'} tone={tone} style={styles.label}>
+        <AppText
+          variant={solid ? 'strong' : 'small'}
+          tone={tone}
+          maxFontSizeMultiplier={1.6}
+          style={styles.label}
+        >
           {label}
         </AppText>
       </View>

@@ -2,6 +2,7 @@ import { NavigationContext } from '@react-navigation/native';
 import ArrowLeft from 'lucide-react-native/icons/arrow-left';
 import { useContext } from 'react';
 import { StyleSheet, View } from 'react-native';
+import { leave } from '../../utils/moves.js';
 import { colors, column, fonts, sizes, space } from '../../utils/theme.js';
 import { AppText } from './AppText.jsx';
 import { IconButton } from './IconButton.jsx';
@@ -13,7 +14,7 @@ import { IconButton } from './IconButton.jsx';
  */
 export function Header({ title, large = false, back = false, left, right, children }) {
   const navigation = useContext(NavigationContext);
-  const goBack = back === true ? () => navigation.goBack() : back;
+  const goBack = back === true ? () => leave(navigation) : back;
   const start = back ? <IconButton icon={ArrowLeft} label="Back" onPress={goBack} /> : left;
   const centred = !large && !children;
 
@@ -56,6 +57,6 @@ const styles = StyleSheet.create({
   end: { justifyContent: 'flex-end' },
   balanced: { flex: 1, minWidth: sizes.target },
   fill: { flex: 1 },
-  title: { flexShrink: 1, maxWidth: '60%' },
+  title: { flexShrink: 1 },
   large: { flex: 1, paddingLeft: 2, fontFamily: fonts.serifItalic },
 });

@@ -7,7 +7,7 @@ import { ToastHost } from './ToastHost.jsx';
 /**
  * A bottom sheet over everything else. visible. onClose: the backdrop, a drag or Android's back.
  * onGone: it has left the screen. Open a system picker only then, as on iOS it would be covered.
- * title, footer, scroll, contentStyle: see SheetPanel.
+ * title, footer, scroll: see SheetPanel.
  */
 export function Sheet({ visible, onGone, ...panel }) {
   const [mounted, setMounted] = useState(visible);

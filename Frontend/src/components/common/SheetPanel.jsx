@@ -15,7 +15,7 @@ const RISE = 160;
  * `{presentation: 'transparentModal', animation: 'fade'}`; anywhere else use Sheet.
  * title. footer: stays under the content. onClose: the backdrop, or a drag down on the title.
  * scroll: false for content that is a list; the panel is then tall and the content fills it.
- * The content is padded by 16 at the sides (contentStyle). leaving, onGone: how Sheet closes it.
+ * The content is padded by 16 at the sides. leaving, onGone: how Sheet closes it.
  */
 export function SheetPanel({
   title,
@@ -24,12 +24,11 @@ export function SheetPanel({
   scroll = true,
   leaving = false,
   onGone,
-  contentStyle,
   children,
   ...rest
 }) {
   const insets = useSafeAreaInsets();
-  const shown = usePresence(leaving, onGone);
+  const { shown, arrived } = usePresence(leaving, onGone);
   const { drag, handlers } = useDragToClose(onClose);
   const rise = shown.interpolate({ inputRange: [0, 1], outputRange: [RISE, 0] });
 
@@ -68,16 +67,18 @@ export function SheetPanel({
               <ScrollView
                 alwaysBounceVertical={false}
                 keyboardShouldPersistTaps="handled"
-                contentContainerStyle={[styles.content, contentStyle]}
+                contentContainerStyle={styles.content}
               >
                 {children}
               </ScrollView>
             ) : (
-              <View style={[styles.fill, styles.content, contentStyle]}>{children}</View>
+              <View style={[styles.fill, styles.content]}>{children}</View>
             )}
             {footer ? <View style={[styles.content, styles.footer]}>{footer}</View> : null}
           </Animated.View>
         </Animated.View>
+        {/* The second half of a double tap must not answer a sheet that is still rising. */}
+        {arrived ? null : <View collapsable={false} style={StyleSheet.absoluteFill} />}
       </Animated.View>
     </KeyboardAvoidingView>
   );
@@ -87,7 +88,8 @@ export function SheetPanel({
 function usePresence(leaving, onGone) {
   const still = useReducedMotion();
   const [shown] = useState(() => new Animated.Value(still ? 1 : 0));
-  const gone = useEffectEvent(() => onGone?.());
+  const [arrived, setArrived] = useState(still);
+  const settle = useEffectEvent(() => (leaving ? onGone?.() : setArrived(true)));
   useEffect(() => {
     const duration = leaving ? motion.quick : motion.slide;
     const animation = Animated.timing(shown, {
@@ -96,10 +98,10 @@ function usePresence(leaving, onGone) {
       easing: Easing.out(Easing.cubic),
       useNativeDriver: Platform.OS !== 'web',
     });
-    animation.start(({ finished }) => finished && leaving && gone());
+    animation.start(({ finished }) => finished && settle());
     return () => animation.stop();
   }, [leaving, shown, still]);
-  return shown;
+  return { shown, arrived };
 }
 
 const styles = StyleSheet.create({

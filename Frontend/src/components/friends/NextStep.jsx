@@ -6,6 +6,7 @@ import UserRoundPlus from 'lucide-react-native/icons/user-round-plus';
 import { usePersonActions } from '../../hooks/usePersonActions.js';
 import { useRelation } from '../../hooks/useRelation.js';
 import { useCancelRequestMutation, useRequestFriendMutation } from '../../store/slices/people.js';
+import { openPerson } from '../../utils/moves.js';
 import { Button } from '../common/Button.jsx';
 import { Chip } from '../common/Chip.jsx';
 import { ListRow } from '../common/ListRow.jsx';
@@ -24,7 +25,7 @@ export function NextStep({ user }) {
   if (incoming) return <AnswerButtons request={incoming} />;
   if (block) return <Button small label="Unblock" variant="secondary" onPress={unblock} />;
   if (friend) {
-    const openChat = () => navigation.navigate('Chat', { userId });
+    const openChat = () => openPerson(navigation, 'Chat', userId);
     return <Button small label="Message" icon={MessageCircle} onPress={openChat} />;
   }
   if (outgoing) {

@@ -20,7 +20,7 @@ export const PostTile = memo(function PostTile({ post, withOwner }) {
   return (
     <Tappable
       label={facts.filter(Boolean).join('. ')}
-      onPress={() => navigation.push('PostDetail', { postId: post.id })}
+      onPress={() => navigation.navigate('PostDetail', { postId: post.id })}
       style={styles.tile}
     >
       {cover ? <ItemPreview postId={post.id} item={cover} size="tile" /> : <Unreadable brief />}

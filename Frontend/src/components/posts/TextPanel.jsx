@@ -11,6 +11,7 @@ const SIZES = {
   page: { steps: [28, 22, 18], padding: space.lg },
 };
 const LINE_HEIGHT = [1.3, 1.35, 1.5];
+const MAX_GROWTH = [1.3, 1.6, 2];
 
 function lengthStep(text) {
   if (text.length <= 90) return 0;
@@ -18,6 +19,9 @@ function lengthStep(text) {
 }
 
 const knownColor = (name) => (textColors[name] ? name : 'slate');
+
+/** Words that are large already follow the system's font size less, so that none is broken. */
+export const wordsGrowth = (text) => MAX_GROWTH[lengthStep(text)];
 
 /** A few words are large and centred. A page of them is smaller, and lies the way it reads. */
 export function wordsStyle(text, bgColor, size = 'page') {
@@ -44,11 +48,15 @@ export function TextPanel({ text, bgColor, size = 'page', overflow = 'grow', max
 
   const { padding } = SIZES[size];
   const look = wordsStyle(text, bgColor, size);
-  const lineHeight = look.lineHeight * fontScale;
+  const lineHeight = look.lineHeight * Math.min(fontScale, wordsGrowth(text));
   const linesThatFit = Math.max(1, Math.floor((height - 2 * padding) / lineHeight));
 
   const words = (
-    <Text numberOfLines={overflow === 'clip' && height ? linesThatFit : maxLines} style={look}>
+    <Text
+      numberOfLines={overflow === 'clip' && height ? linesThatFit : maxLines}
+      maxFontSizeMultiplier={wordsGrowth(text)}
+      style={look}
+    >
       {text}
     </Text>
   );

@@ -1,6 +1,7 @@
 import { differenceInCalendarDays } from 'date-fns/differenceInCalendarDays';
 import Smartphone from 'lucide-react-native/icons/smartphone';
 import { useDialogs } from '../../context/DialogsContext.js';
+import { useCramped } from '../../hooks/useCramped.js';
 import { useSignOutDeviceMutation } from '../../store/slices/settings.js';
 import { longDate } from '../../utils/time.js';
 import { Chip } from '../common/Chip.jsx';
@@ -17,6 +18,7 @@ function lastUse(time) {
 
 export function DeviceRow({ device }) {
   const { name, isCurrent, pending, signedInAt, lastUsedAt } = device;
+  const cramped = useCramped();
   const { confirm } = useDialogs();
   const [signOut] = useSignOutDeviceMutation();
 
@@ -33,7 +35,7 @@ export function DeviceRow({ device }) {
   return (
     <Pending pending={pending} label="Signing out…">
       <ListRow
-        left={<Disc icon={Smartphone} />}
+        left={cramped ? null : <Disc icon={Smartphone} />}
         title={name}
         detail={isCurrent ? `Since ${longDate(signedInAt)}` : lastUse(lastUsedAt)}
         right={

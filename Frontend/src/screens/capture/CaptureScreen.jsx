@@ -24,6 +24,7 @@ import {
   useRetryDraftMutation,
   useSaveDraftMutation,
 } from '../../store/slices/drafts.js';
+import { leave } from '../../utils/moves.js';
 import { colors, space } from '../../utils/theme.js';
 
 const ONLY_WHETHER = { selectFromResult: ({ data }) => ({ isRecording: Boolean(data) }) };
@@ -66,7 +67,7 @@ function Composer({ draft }) {
     await finishCapturing();
     if (hasContent)
       toast(warning || 'Your draft is kept for next time.', warning ? 'caution' : 'info');
-    if (navigation.isFocused()) navigation.goBack();
+    leave(navigation);
   }
 
   async function save() {

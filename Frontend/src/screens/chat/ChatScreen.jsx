@@ -14,6 +14,7 @@ import { QueryState } from '../../components/common/QueryState.jsx';
 import { Screen } from '../../components/common/Screen.jsx';
 import { PersonMenuButton } from '../../components/profile/PersonMenuButton.jsx';
 import { usePersonQuery } from '../../store/slices/people.js';
+import { openPerson } from '../../utils/moves.js';
 import { nameOf } from '../../utils/names.js';
 import { colors, space } from '../../utils/theme.js';
 
@@ -37,7 +38,7 @@ function Chat({ userId, navigation }) {
           user={user}
           label={`Profile of ${name}`}
           lines={1}
-          onPress={() => navigation.navigate('Profile', { userId })}
+          onPress={() => openPerson(navigation, 'Profile', userId)}
         />
       ) : null}
     </Header>

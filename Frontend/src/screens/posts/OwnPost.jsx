@@ -16,6 +16,7 @@ import { SendStatus } from '../../components/posts/SendStatus.jsx';
 import { StateTag } from '../../components/posts/StateTag.jsx';
 import { AudienceList } from '../../components/sharing/AudienceList.jsx';
 import { AudienceNote } from '../../components/sharing/AudienceNote.jsx';
+import { useCramped } from '../../hooks/useCramped.js';
 import { useOwnPostActions } from '../../hooks/useOwnPostActions.js';
 import { useAudienceQuery } from '../../store/slices/posts.js';
 import { space } from '../../utils/theme.js';
@@ -30,8 +31,19 @@ export function OwnPost({ post }) {
   const { data: audience = NOT_READ_YET, isSuccess } = useAudienceQuery(post.id);
   const actions = useOwnPostActions(post, audience.recipients);
 
-  const remove = post.state !== 'deleting' && (
-    <IconButton icon={Trash} label="Delete post" onPress={actions.remove} />
+  const cramped = useCramped();
+  const takeBack = post.state === 'shared' && {
+    label: 'Make private again',
+    icon: Lock,
+    onPress: actions.makePrivate,
+  };
+  const corner = (
+    <>
+      {takeBack && cramped && <IconButton {...takeBack} />}
+      {post.state !== 'deleting' && (
+        <IconButton icon={Trash} label="Delete post" onPress={actions.remove} />
+      )}
+    </>
   );
   const footer = canShare(post) && !typing && (
     <>
@@ -40,19 +52,12 @@ export function OwnPost({ post }) {
         icon={UserPlus}
         onPress={() => navigation.navigate('ShareSheet', { postId: post.id })}
       />
-      {post.state === 'shared' && (
-        <Button
-          label="Make private again"
-          variant="secondary"
-          icon={Lock}
-          onPress={actions.makePrivate}
-        />
-      )}
+      {takeBack && !cramped && <Button variant="secondary" {...takeBack} />}
     </>
   );
 
   return (
-    <Screen header={<Header back title="Your post" right={remove} />} footer={footer}>
+    <Screen header={<Header back title="Your post" right={corner} />} footer={footer}>
       <AudienceList
         audience={audience}
         actions={canShare(post) ? actions : null}

@@ -4,6 +4,7 @@ import { Header } from '../../components/common/Header.jsx';
 import { QueryState } from '../../components/common/QueryState.jsx';
 import { Screen } from '../../components/common/Screen.jsx';
 import { useOpenedPost } from '../../hooks/useOpenedPost.js';
+import { leave } from '../../utils/moves.js';
 import { OwnPost } from './OwnPost.jsx';
 import { ReceivedPost } from './ReceivedPost.jsx';
 
@@ -22,7 +23,7 @@ export function PostDetailScreen({ navigation, route }) {
           icon={EyeOff}
           title="This post is no longer here"
           body="A post stays only for as long as its owner chooses."
-          action={{ label: 'Done', variant: 'secondary', onPress: () => navigation.goBack() }}
+          action={{ label: 'Done', variant: 'secondary', onPress: () => leave(navigation) }}
         />
       </QueryState>
     </Screen>

@@ -1,6 +1,5 @@
 import UserGroup from 'lucide-react-native/icons/user-group';
 import { useState } from 'react';
-import { useWindowDimensions } from 'react-native';
 import { useKeyboardState } from 'react-native-keyboard-controller';
 import { Button } from '../../components/common/Button.jsx';
 import { EmptyState } from '../../components/common/EmptyState.jsx';
@@ -12,10 +11,10 @@ import { AudienceReview, AudienceSentence } from '../../components/sharing/Audie
 import { useAudienceChoice } from '../../components/sharing/useAudienceChoice.js';
 import { confirmLabel } from '../../components/sharing/words.js';
 import { useBackStep } from '../../hooks/useBackStep.js';
+import { useCramped } from '../../hooks/useCramped.js';
 import { usePostOrClose } from '../../hooks/usePostOrClose.js';
 import { useSharePostMutation } from '../../store/slices/posts.js';
-
-const LARGE_TEXT = 1.3;
+import { leave } from '../../utils/moves.js';
 
 export function ShareSheetScreen({ navigation, route }) {
   const { postId } = route.params;
@@ -24,10 +23,10 @@ export function ShareSheetScreen({ navigation, route }) {
   const [share, sharing] = useSharePostMutation();
   const [reviewing, setReviewing] = useState(false);
   const typing = useKeyboardState((keyboard) => keyboard.isVisible);
-  const { fontScale } = useWindowDimensions();
+  const cramped = useCramped();
   const { circle, audience, changes } = choice;
   const unchanged = changes.length === 0;
-  const close = () => navigation.goBack();
+  const close = () => leave(navigation);
   const review = () => setReviewing(true);
   const endReview = () => setReviewing(false);
   useBackStep(reviewing, endReview);
@@ -54,7 +53,7 @@ export function ShareSheetScreen({ navigation, route }) {
 
   function renderFooter() {
     // With no room for the sentence beside the list, it becomes a step of its own before Confirm.
-    if (!reviewing && (typing || fontScale > LARGE_TEXT)) {
+    if (!reviewing && (typing || cramped)) {
       return <Button small label="Review" disabled={unchanged} onPress={review} />;
     }
     return (

@@ -12,6 +12,7 @@ import { canShare, shareLabel } from '../../components/posts/postFacts.js';
 import { ViewerPages } from '../../components/viewer/ViewerPages.jsx';
 import { usePostOrClose } from '../../hooks/usePostOrClose.js';
 import { useScreenshotGuard } from '../../hooks/useScreenshotGuard.js';
+import { leave } from '../../utils/moves.js';
 import { colors, sizes } from '../../utils/theme.js';
 
 /** How far an item is pulled down before the viewer around it has faded away. */
@@ -27,7 +28,7 @@ export function ViewerScreen({ navigation, route }) {
 
   const drop = useSharedValue(0);
   const fading = useAnimatedStyle(() => ({ opacity: Math.max(0, 1 - drop.get() / FADE_DISTANCE) }));
-  const close = () => navigation.goBack();
+  const close = () => leave(navigation);
 
   function measure({ nativeEvent }) {
     const { width, height } = nativeEvent.layout;
