@@ -18,10 +18,11 @@ async function type(label, text) {
 async function openSignIn(options) {
   const session = {
     signInOptions: async () => options,
+    localAccounts: { list: async () => [] },
     requestCode: jest.fn(),
     verify: jest.fn().mockRejectedValue(new AppError('wrong_code', 'That code is not right.')),
   };
-  renderInApp(<SignedOutNavigator />, { session });
+  renderInApp(<SignedOutNavigator />, { session, devices: {} });
   await pass();
   return session;
 }
