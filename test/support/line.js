@@ -33,6 +33,7 @@ export async function openLine(serverUrl) {
   const faults = { requests: [], frames: [] };
   const connections = new Set();
   let isConnected = true;
+  let carriesSockets = true;
 
   function log(request) {
     const { method, headers } = request;
@@ -82,6 +83,7 @@ export async function openLine(serverUrl) {
 
   const sockets = new WebSocketServer({ noServer: true });
   function relaySocket(request, connection, head) {
+    if (!carriesSockets) return void connection.destroy();
     const server = new WebSocket(serverUrl + request.url);
     connection.on('close', () => server.close()).on('error', () => server.terminate());
     server.on('error', () => connection.destroy());
@@ -139,6 +141,11 @@ export async function openLine(serverUrl) {
 
     loseNextFrame: (pattern) => void faults.frames.push({ pattern, copies: 0 }),
     repeatNextFrame: (pattern) => void faults.frames.push({ pattern, copies: 2 }),
+
+    /** From now on new sockets fail, while HTTP still passes. */
+    blockSockets() {
+      carriesSockets = false;
+    },
 
     clearFaults() {
       faults.requests.length = faults.frames.length = 0;

@@ -120,6 +120,18 @@ describe('lists of posts', () => {
     assert.deepEqual(await jonas.posts('saved'), []);
   });
 
+  test('an unshare reaches a phone whose network blocks sockets', async () => {
+    const { maya, jonas } = await pair();
+    const post = await maya.publish('Hello', [jonas]);
+    await jonas.reaches(post.serverId, 'received');
+    jonas.line.blockSockets();
+    await jonas.restart(jonas.line.clearLog);
+    await eventually(() => jonas.line.calls(/visible/)[0]?.status);
+    await maya.api.ok.delete(`/posts/${post.serverId}/shares/${jonas.id}`);
+    await eventually(async () => !(await jonas.account.posts.get(post.serverId)));
+    assert.deepEqual(await jonas.posts(), []);
+  });
+
   test('a page that was read before an unshare does not bring the post back', async () => {
     const { maya, jonas } = await pair();
     await jonas.setOnline(false);

@@ -2,6 +2,9 @@ import { EVENTS, HINT_TOPICS } from '@alcove/common/names.js';
 import { coalesce } from './coalesce.js';
 import { isPassing } from './errors.js';
 
+/** About once a minute, when the socket's tries have slowed to their longest pause. */
+const FAILED_CONNECTIONS_PER_LOOK = 3;
+
 const mayMend = (error) => isPassing(error) || error.code === 'disk_full';
 
 /** Only the first failure is reported, or a full disk would raise a toast at every try. */
@@ -60,10 +63,10 @@ export function createSync(account) {
       const { connection } = account;
       connection.on(EVENTS.syncHint, ({ topics }) => runEach(topics));
       connection.on('connect', runAll);
-      // Some networks let HTTP through but not sockets.
-      const stopWaiting = connection.on('connect_error', () => {
-        stopWaiting();
-        runAll();
+      // Some networks let HTTP through but not sockets. No hint comes there, so look unasked.
+      let failedConnections = 0;
+      connection.on('connect_error', () => {
+        if (failedConnections++ % FAILED_CONNECTIONS_PER_LOOK === 0) runAll();
       });
     },
 
