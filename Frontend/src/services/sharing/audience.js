@@ -1,7 +1,6 @@
+import { byName } from '../../utils/names.js';
 import { ignoreMissing, isPassing } from '../errors.js';
 import { IN_LIST, findPost, updatePost } from '../posts/rows.js';
-
-const byName = (a, b) => (a.user.displayName ?? '').localeCompare(b.user.displayName ?? '');
 
 /** Who can see one's own post: what the server confirmed, under what is still queued. */
 export function createAudience(account, narrowing) {
@@ -72,14 +71,15 @@ export function createAudience(account, narrowing) {
         const users = await account.users.byIds([...recipients.keys(), ...taken.keys()], tx);
         return {
           known: !row.server_id || Boolean(row.audience_known),
-          recipients: [...recipients]
-            .map(([id, share]) => ({
-              ...share,
-              user: users.get(id),
-              screenshotAt: taken.get(id) ?? null,
-            }))
-            .filter(({ user }) => user)
-            .sort(byName),
+          recipients: byName(
+            [...recipients]
+              .map(([id, share]) => ({
+                ...share,
+                user: users.get(id),
+                screenshotAt: taken.get(id) ?? null,
+              }))
+              .filter(({ user }) => user),
+          ),
           otherScreenshots: [...taken]
             .filter(([id]) => !recipients.has(id))
             .map(([id, at]) => ({ user: users.get(id), at })),
