@@ -11,6 +11,14 @@ const CIPHER = 'aes-256-gcm';
 const IV_BYTES = 12;
 const TAG_BYTES = 16;
 
+/** Drawn many at a time, because a call for random bytes costs about as much as the cipher. */
+function* randomIvs() {
+  for (;;) {
+    const stock = randomBytes(256 * IV_BYTES);
+    for (let at = 0; at < stock.length; at += IV_BYTES) yield stock.subarray(at, at + IV_BYTES);
+  }
+}
+
 /** Opens IV, ciphertext and tag, or throws if any of them or the label was altered. */
 export function decrypt(key, label, bytes) {
   const decipher = createDecipheriv(CIPHER, key, bytes.subarray(0, IV_BYTES))
@@ -31,12 +39,13 @@ export function createVault(masterKey) {
   const keyId = derive('key id', 4).toString('hex');
   const wrappingKey = createSecretKey(derive('wrapping', 32));
   const hashingKey = createSecretKey(derive('hashing', 32));
+  const ivs = randomIvs();
 
   return {
     keyId,
 
     wrap(label, text) {
-      const iv = randomBytes(IV_BYTES);
+      const iv = ivs.next().value;
       const cipher = createCipheriv(CIPHER, wrappingKey, iv).setAAD(Buffer.from(label));
       const parts = [iv, cipher.update(text, 'utf8'), cipher.final(), cipher.getAuthTag()];
       return `${keyId}:${Buffer.concat(parts).toString('base64')}`;
