@@ -1,8 +1,9 @@
 import { randomBytes, randomUUID } from 'node:crypto';
 import { filesHolding } from '../support/phone.js';
 import { addPhoto, addText, addVideo, addVoice, openCapture, savePost } from './support/capture.js';
+import { bubble, expectSent, say } from './support/chat.js';
 import { befriend, expect, samplePath, test } from './support/index.js';
-import { sees } from './support/people.js';
+import { goTo, sees } from './support/people.js';
 import {
   accessOf,
   answer,
@@ -33,12 +34,17 @@ async function asDumped({ database }, bytes) {
   return line.slice(2, -2);
 }
 
-async function seeAndPlayAll(phone) {
+async function seeWordsAndPhoto(phone) {
   const { page } = phone;
   await openPost(phone, WORDS);
   await sees(phone, WORDS);
   await turnTo(page, 2);
   await expectPicture(page.getByRole('img', { name: 'Photo', exact: true }), 1600);
+}
+
+async function seeAndPlayAll(phone) {
+  const { page } = phone;
+  await seeWordsAndPhoto(phone);
   await turnTo(page, 3);
   for (const [noun, kind] of [
     ['video', 'video'],
@@ -81,6 +87,39 @@ test('A post of all four kinds reaches the chosen friend, and no one else', asyn
     await jonas.setOnline(false);
     await jonas.restart();
     await seeAndPlayAll(jonas);
+  });
+
+  await test.step('clearing the cache removes the copies, and the post loads again', async () => {
+    await goBack(jonas);
+    await goTo(jonas, 'You');
+    for (const name of ['Settings', 'Storage']) await button(jonas.page, name).click();
+    await jonas.look('storage');
+    expect(await jonas.files()).not.toEqual([]);
+    await button(jonas.page, 'Clear cache').click();
+    await answer(jonas, 'Clear the cache?', 'Clear');
+    await sees(jonas, 'Cache cleared.');
+    expect(await jonas.files()).toEqual([]);
+
+    await jonas.setOnline(true);
+    await goBack(jonas);
+    await goBack(jonas);
+    await goTo(jonas, 'Feed');
+    await seeWordsAndPhoto(jonas);
+  });
+
+  await test.step('Message opens the chat, from the post and from the profile', async () => {
+    await button(jonas.page, 'Message').click();
+    await say(jonas, 'What did she say?');
+    await expectSent(jonas, 'What did she say?');
+    await goBack(jonas);
+    for (const name of ['Profile of Maya Lindqvist', 'Message'])
+      await button(jonas.page, name).click();
+    await expect(bubble(jonas, 'What did she say?')).toBeVisible();
+
+    // The chat returns to the profile beneath it, so that one Back is enough to reach the post.
+    await button(jonas.page, 'Profile of Maya Lindqvist').click();
+    await goBack(jonas);
+    await sees(jonas, 'is told if you take a screenshot');
   });
 
   const post = await onlyPost(maya);
