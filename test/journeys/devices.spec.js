@@ -57,9 +57,15 @@ test("A phone's repackaged recording and the browser's own both decode", async (
   const { page } = await signedOut(open);
   const { bytes } = writeM4a(readAdts(silentAac(5)));
   const heard = await page.evaluate(async (packaged) => {
+    // The meter hears a beep before the encoder does, so record on well past the first.
     const loud = Promise.withResolvers();
+    let firstBeepAt;
     const recording = await window.alcoveDevices.recorder.start({
-      onProgress: ({ seconds, level }) => seconds > 0.5 && level > 0.1 && loud.resolve(),
+      onProgress({ seconds, level }) {
+        if (level <= 0.1) return;
+        firstBeepAt ??= seconds;
+        if (seconds > firstBeepAt + 1.5) loud.resolve();
+      },
     });
     await loud.promise;
     const own = await (await fetch((await recording.stop()).uri)).arrayBuffer();
