@@ -62,9 +62,16 @@ export async function answer({ page }, title, choice) {
 export const atItem = (scope, number) =>
   expect(scope.getByRole('img', { name: `Item ${number} of` })).toBeVisible();
 
+/** Waits for the page to come to rest. A click scrolls to its target, and would undo half a turn. */
 export async function turnTo(scope, number) {
-  await button(scope, 'Next item').click();
+  const next = button(scope, 'Next item');
+  await next.click();
   await atItem(scope, number);
+  const anyTurning = () =>
+    [...document.querySelectorAll('div')]
+      .filter((box) => box.scrollLeft && getComputedStyle(box).scrollSnapType !== 'none')
+      .some(({ scrollLeft, clientWidth }) => (scrollLeft + 2) % clientWidth > 4);
+  await expect.poll(() => next.page().evaluate(anyTurning)).toBe(false);
 }
 
 /** Waits until a picture has really been decoded, at the given width in pixels. */

@@ -11,7 +11,6 @@ export const {
   useReportScreenshotMutation,
   useAudienceQuery,
   useUploadProgressQuery,
-  useLinkedPostCountQuery,
   useLazyLinkedPostCountQuery,
   useSharePostMutation,
   useUnsharePostMutation,
