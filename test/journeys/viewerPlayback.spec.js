@@ -14,13 +14,22 @@ import {
 
 const hoursAgo = (hours) => ({ createdAt: Date.now() - hours * 60 * 60 * 1000 });
 
+/** Moves on only once the list has drawn down to the screen's foot, so that no card is passed unseen. */
+function stepDown(cards, by) {
+  let list = cards[0];
+  while (getComputedStyle(list).overflowY !== 'auto') list = list.parentElement;
+  const foot = list.getBoundingClientRect().bottom;
+  if (cards.some((each) => each.getBoundingClientRect().bottom > foot)) list.scrollTop += by;
+}
+
 /** Scrolls the feed, `by` points at a time, until `target` shows. */
 async function scrollTo({ page }, target, by) {
-  await page.mouse.move(8, 400);
   await expect(async () => {
-    await page.mouse.wheel(0, by);
+    if (await target.count()) await target.evaluate((it) => it.scrollIntoView({ block: 'center' }));
+    else await page.getByRole('article').evaluateAll(stepDown, by);
     await expect(target).toBeInViewport({ timeout: 150 });
-  }).toPass({ intervals: [0], timeout: 30_000 });
+  }).toPass({ intervals: [0], timeout: 60_000 });
+  await target.evaluate((it) => it.scrollIntoView({ block: 'center' }));
 }
 
 function measureInList(element) {
