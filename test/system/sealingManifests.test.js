@@ -2,6 +2,7 @@ import assert from 'node:assert/strict';
 import { randomUUID } from 'node:crypto';
 import { describe, it } from 'node:test';
 import { LIMITS } from '@alcove/common/limits.js';
+import { openManifest as openAsOperator } from '../../Backend/src/core/unsealing.js';
 import { crypto } from '../../dev/node/crypto.js';
 import { openManifest, sealManifest } from '../../Frontend/src/services/media/manifest.js';
 import { createSealer } from '../../Frontend/src/services/media/sealing.js';
@@ -14,11 +15,12 @@ const file = (kind, mime) => (fields) => item({ kind, mime, mediaKey: randomUUID
 const photo = file('photo', 'image/jpeg');
 const voice = file('voice', 'audio/mp4');
 
-async function openText(json) {
+async function sealText(json) {
   const sealer = await createSealer(crypto, post, 'manifest');
-  const sealed = await sealer.seal(Buffer.from(json), 0, true);
-  return openManifest(crypto, post, Buffer.from(sealed).toString('base64'));
+  return Buffer.from(await sealer.seal(Buffer.from(json), 0, true)).toString('base64');
 }
+
+const openText = async (json) => openManifest(crypto, post, await sealText(json));
 const openItems = (items) => openText(JSON.stringify({ version: 1, items }));
 
 describe('manifests', () => {
@@ -51,6 +53,15 @@ describe('manifests', () => {
     for (const json of ['', '{', 'null', '[]', '{"version":1}', later, '['.repeat(100_000)]) {
       assert.equal(await openText(json), null);
     }
+  });
+
+  it('open for the operator despite stray fields that a phone drops', async () => {
+    const items = [text({ mediaKey: null }), photo({ text: 0 }), voice({ previewKey: 'none' })];
+    const sealed = await sealText(JSON.stringify({ version: 1, items }));
+    const contents = (opened) => opened?.map((each) => each.text ?? each.mediaKey);
+    const expected = [items[0].text, items[1].mediaKey, items[2].mediaKey];
+    assert.deepEqual(contents(await openManifest(crypto, post, sealed)), expected);
+    assert.deepEqual(contents(openAsOperator(post, sealed)), expected);
   });
 
   it('are neither opened nor sealed with an item that breaks a rule', async () => {

@@ -6,11 +6,14 @@ import { MANIFEST_NAME, SEALED_PIECE_BYTES, pieceLabel } from '@alcove/common/se
 import { z } from 'zod';
 import { decrypt } from './vault.js';
 
+/** A phone drops the fields of other kinds unread, so they must not hide a post from the operator. */
+const ifValid = (field) => field.optional().catch(undefined);
+
 const item = z.object({
   kind: z.enum(ITEM_KINDS),
-  text: z.string().optional(),
-  mediaKey: z.guid().optional(),
-  previewKey: z.guid().optional(),
+  text: ifValid(z.string()),
+  mediaKey: ifValid(z.guid()),
+  previewKey: ifValid(z.guid()),
 });
 const manifest = z.object({ items: z.array(item).max(LIMITS.itemsPerPost) });
 
