@@ -8,6 +8,7 @@ import { after, before, describe, test } from 'node:test';
 import { promisify } from 'node:util';
 import { SEALED_PIECE_BYTES as PIECE } from '@alcove/common/sealedFormat.js';
 import { partFile, partsIn } from '../src/backup/layout.js';
+import { dumpDatabase } from '../src/backup/postgres.js';
 import { saveBackup } from '../src/backup/save.js';
 import { createChat, textsOf } from './support/chat.js';
 import {
@@ -99,6 +100,39 @@ describe('backup and restore', { skip }, () => {
 
     const ann = createClient((await restoredFrom(t, 'busy')).url, chat.ann.token);
     assert.deepEqual(await ann.ok.get(`/media/${doomed.items[0].mediaKey}`), doomed.file);
+  });
+
+  test('a part that is cut short in the earlier backup is copied again', async (t) => {
+    const damaged = path.join(folder, 'damaged');
+    await fs.cp(path.join(folder, 'monday'), damaged, { recursive: true });
+    await fs.truncate(partFile(damaged, (await partsIn(damaged).next()).value), 1);
+    await run(server, 'save', 'mended', 'damaged');
+    await assertAllThere(await restoredFrom(t, 'mended'));
+  });
+
+  test('a restore into the backup’s own media folder is refused, and spares the backup', async (t) => {
+    await fs.cp(path.join(folder, 'monday'), path.join(folder, 'only'), { recursive: true });
+    const MEDIA_DIR = path.join(folder, 'linked');
+    await fs.symlink(path.join(folder, 'only', 'media'), MEDIA_DIR, 'junction');
+    const empty = await createSurroundings({ MASTER_KEY: server.env.MASTER_KEY });
+    t.after(empty.remove);
+
+    const inPlace = { env: { ...empty.env, MEDIA_DIR } };
+    const { stderr } = await run(inPlace, 'restore', 'only').catch((failure) => failure);
+    await assertAllThere(await restoredFrom(t, 'only'));
+    assert.match(stderr, /^MEDIA_DIR is the backup’s own media folder/);
+  });
+
+  test('pg_dump is given a password with a bare or an escaped percent sign', async (t) => {
+    const { PATH } = process.env;
+    t.after(() => Object.assign(process.env, { PATH }));
+    const echo = '#!/bin/sh\necho "$PGPASSWORD" >&2; exit 1';
+    await fs.writeFile(path.join(folder, 'pg_dump'), echo, { mode: 0o700 });
+    process.env.PATH = folder;
+    for (const typed of ['50%off', '50%25off']) {
+      const dumping = dumpDatabase(`postgres://alcove:${typed}@localhost/alcove`, '1', 'dump');
+      await assert.rejects(dumping, { message: 'pg_dump failed:\n50%off\n' });
+    }
   });
 
   test('a backup moves files from a folder to S3, and back', needsS3, async (t) => {

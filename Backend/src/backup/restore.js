@@ -4,7 +4,7 @@ import { Readable } from 'node:stream';
 import { StartupError } from '../core/errors.js';
 import { createVault } from '../core/vault.js';
 import { gatherStatistics, tableNames } from '../repositories/backup.js';
-import { dumpFile, partFile, partsIn, readSummary } from './layout.js';
+import { dumpFile, mediaFolder, partFile, partsIn, readSummary } from './layout.js';
 import { loadDatabase } from './postgres.js';
 
 async function checkWhole(folder, summary) {
@@ -12,6 +12,16 @@ async function checkWhole(folder, summary) {
   for await (const part of partsIn(folder)) bytes += (await fs.stat(partFile(folder, part))).size;
   if (bytes !== summary.bytes) {
     throw new StartupError(`The backup holds ${bytes} bytes of media, not ${summary.bytes}.`);
+  }
+}
+
+/** Each part is removed from the store before it is copied there, which would empty the backup. */
+async function checkApart(folder, mediaDir) {
+  const [from, to] = await Promise.all(
+    [mediaFolder(folder), mediaDir].map((each) => fs.stat(each, { bigint: true })),
+  );
+  if (from.dev === to.dev && from.ino === to.ino) {
+    throw new StartupError('MEDIA_DIR is the backup’s own media folder. Restore into another.');
   }
 }
 
@@ -31,6 +41,7 @@ export async function restoreBackup({ settings, db, store }, folder) {
     throw new StartupError('The database at DATABASE_URL is not empty. Restore into a new one.');
   }
   await checkWhole(folder, summary);
+  if (!settings.s3) await checkApart(folder, settings.mediaDir);
 
   async function* read(part) {
     yield* createReadStream(partFile(folder, part));

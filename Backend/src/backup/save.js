@@ -14,8 +14,9 @@ async function prepare(folder) {
   await fs.mkdir(mediaFolder(folder));
 }
 
-async function linkIfThere(from, to) {
+async function linkIfWhole(from, to, length) {
   try {
+    if ((await fs.stat(from)).size !== length) return false;
     await fs.link(from, to);
     return true;
   } catch (error) {
@@ -36,7 +37,7 @@ export async function saveBackup({ settings, db, store }, folder, earlier) {
   async function copy(part) {
     const file = partFile(folder, part);
     await fs.mkdir(path.dirname(file), { recursive: true });
-    if (!(earlier && (await linkIfThere(partFile(earlier, part), file)))) {
+    if (!(earlier && (await linkIfWhole(partFile(earlier, part), file, part.length)))) {
       await fs.writeFile(file, store.read(part, 0, part.length), { flush: true }).catch((cause) => {
         const reason = cause.code ?? cause.message;
         throw new StartupError(`A file of post ${part.postId} cannot be copied: ${reason}`);
