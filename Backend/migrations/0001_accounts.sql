@@ -73,10 +73,11 @@ CREATE TABLE idempotency_keys (
   key text NOT NULL,
   call_hash text NOT NULL,
   reply_wrapped text,
+  lasting boolean NOT NULL DEFAULT false,
   created_at timestamptz(3) NOT NULL DEFAULT now(),
   PRIMARY KEY (account_id, key)
 );
-CREATE INDEX ON idempotency_keys USING brin (created_at);
+CREATE INDEX ON idempotency_keys (created_at) WHERE NOT lasting;
 
 -- @socket.io/postgres-adapter passes events between server processes through this table.
 CREATE UNLOGGED TABLE socket_io_attachments (

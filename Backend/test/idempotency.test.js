@@ -17,12 +17,16 @@ const groupCount = async (member) => (await member.ok.get('/groups')).groups.len
 describe('Idempotency-Key', () => {
   const server = serverForSuite();
 
-  test('a share replayed after an unshare stays unshared', async () => {
+  test('a share replayed after an unshare stays unshared, even a year on', async () => {
     const [ann, ben, stranger] = await server.members('Ann', 'Ben', 'Stranger');
     await befriend(ann, ben);
     const path = `/posts/${(await createPost(ann)).id}/shares`;
     await ann.ok.post(path, shareBody([ben, stranger]), keyed('share'));
     await ann.ok.delete(`${path}/${ben.id}`);
+    await server.database.query(
+      `UPDATE idempotency_keys SET created_at = now() - interval '1 year'`,
+    );
+    await server.context.tasks.run('expireRecords');
     assert.deepEqual(await ann.ok.post(path, shareBody([stranger, ben]), keyed('share')), {
       shares: [],
       skipped: [stranger.id],

@@ -8,10 +8,12 @@ import { badInput } from '../core/errors.js';
  * A repeat gets the first reply again. A reply that holds posts or other people must not sit in
  * storage for a month, so its route stores only `keep(reply)` and answers a repeat with
  * `replay(tx, request, kept)`.
+ *
+ * A key is forgotten after 30 days, unless the route makes it `lasting`.
  */
 export function writing(
   work,
-  { keep = (reply) => reply, replay = (_tx, _request, kept) => kept } = {},
+  { keep = (reply) => reply, replay = (_tx, _request, kept) => kept, lasting = false } = {},
 ) {
   return async function handleWrite(request, reply) {
     const { db, services } = request.server.context;
@@ -25,7 +27,7 @@ export function writing(
       if (!key) return work(tx, request);
       return services.idempotency.once(
         tx,
-        { memberId, key, call: `${method} ${url}` },
+        { memberId, key, call: `${method} ${url}`, lasting },
         { work: () => work(tx, request), keep, replay: (kept) => replay(tx, request, kept) },
       );
     });

@@ -1,9 +1,9 @@
 /** Returns whether the key is new. Waits for a call that is still running under the same key. */
-export async function claim(tx, accountId, key, callHash) {
+export async function claim(tx, accountId, key, callHash, lasting) {
   const added = await tx.run(
-    `INSERT INTO idempotency_keys (account_id, key, call_hash) VALUES ($1, $2, $3)
+    `INSERT INTO idempotency_keys (account_id, key, call_hash, lasting) VALUES ($1, $2, $3, $4)
      ON CONFLICT DO NOTHING`,
-    [accountId, key, callHash],
+    [accountId, key, callHash, lasting],
   );
   return added === 1;
 }
@@ -26,4 +26,6 @@ export const release = (tx, accountId, key) =>
   tx.run('DELETE FROM idempotency_keys WHERE account_id = $1 AND key = $2', [accountId, key]);
 
 export const removeExpired = (db) =>
-  db.run(`DELETE FROM idempotency_keys WHERE created_at < now() - interval '30 days'`);
+  db.run(
+    `DELETE FROM idempotency_keys WHERE NOT lasting AND created_at < now() - interval '30 days'`,
+  );

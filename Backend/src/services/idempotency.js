@@ -8,11 +8,11 @@ export default function createIdempotency({ vault }) {
      * Does `work` unless the member has used this key before. The key is recorded in the write's
      * own transaction, so both happen or neither does, and a refused write leaves its key free.
      */
-    async once(tx, { memberId, key, call }, { work, keep, replay }) {
+    async once(tx, { memberId, key, call, lasting }, { work, keep, replay }) {
       const callHash = hash('sha256', call, 'base64url');
       const label = `reply ${memberId} ${key}`;
 
-      if (await records.claim(tx, memberId, key, callHash)) {
+      if (await records.claim(tx, memberId, key, callHash, lasting)) {
         const reply = await work();
         if (reply instanceof Error) {
           await records.release(tx, memberId, key);

@@ -28,6 +28,8 @@ export default async function shareRoutes(app) {
     writing(
       (tx, { memberId, params, body }) => shares.put(tx, memberId, params.id, body.recipients),
       {
+        // A phone may resend after months in a drawer, and must not undo an unshare made since.
+        lasting: true,
         keep: ({ skipped }) => (skipped.length ? skipped.map(digest) : undefined),
         replay: (tx, { params, body }, digests) =>
           shares.describe(tx, params.id, skippedAmong(body, digests)),
