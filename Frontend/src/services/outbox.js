@@ -1,4 +1,5 @@
 import { coalesce } from './coalesce.js';
+import { IN_LIST } from './database/sql.js';
 import { asAppError } from './errors.js';
 
 /** A write that crashes the server this many times counts as refused, so that the rest can go. */
@@ -77,10 +78,9 @@ export function createOutbox(account) {
   }
 
   async function pending(names, tx = db) {
-    const rows = await tx.all(
-      'SELECT * FROM outbox WHERE kind IN (SELECT value FROM json_each(?)) ORDER BY position',
-      [JSON.stringify(names)],
-    );
+    const rows = await tx.all(`SELECT * FROM outbox WHERE kind ${IN_LIST} ORDER BY position`, [
+      JSON.stringify(names),
+    ]);
     return rows.map(parse);
   }
 

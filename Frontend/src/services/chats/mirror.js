@@ -1,6 +1,7 @@
 import pLimit from 'p-limit';
 import { LIMITS } from '@alcove/common/limits.js';
 import { EVENTS } from '@alcove/common/names.js';
+import { IN_LIST } from '../database/sql.js';
 import { ignoreMissing } from '../errors.js';
 
 export const HISTORY_PAGE = 50;
@@ -88,7 +89,7 @@ export function createMirror(account) {
     // One that was not listed is gone, or moved to the top between two pages. Asking tells which.
     const behind = await db.all(
       `SELECT id, fetched_to FROM threads
-       WHERE last_message_at > fetched_to OR id NOT IN (SELECT value FROM json_each(?))
+       WHERE last_message_at > fetched_to OR id NOT ${IN_LIST}
        ORDER BY last_message_at DESC`,
       [JSON.stringify(listedIds)],
     );

@@ -1,5 +1,6 @@
 import { EVENTS } from '@alcove/common/names.js';
 import { readMessageText } from '@alcove/common/text.js';
+import { IN_LIST } from '../database/sql.js';
 import { AppError } from '../errors.js';
 
 const SEND = 'chat.send';
@@ -71,10 +72,10 @@ export function createSending(account, mirror) {
       const queued = await outbox.pending([SEND], tx);
       const all = [...refused, ...queued.map(({ payload }) => ({ ...payload, state: 'sending' }))];
       if (!all.length) return all;
-      const stored = await tx.all(
-        'SELECT id FROM messages WHERE id IN (SELECT value FROM json_each(?)) AND sender_id = ?',
-        [JSON.stringify(all.map(({ id }) => id)), account.id],
-      );
+      const stored = await tx.all(`SELECT id FROM messages WHERE id ${IN_LIST} AND sender_id = ?`, [
+        JSON.stringify(all.map(({ id }) => id)),
+        account.id,
+      ]);
       const storedIds = new Set(stored.map(({ id }) => id));
       return all.filter(({ id }) => !storedIds.has(id)).map((each) => ({ ...each, mine: true }));
     },

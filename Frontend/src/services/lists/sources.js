@@ -1,4 +1,4 @@
-import { IN_LIST } from '../posts/rows.js';
+import { IN_LIST } from '../database/sql.js';
 
 /** Where a list comes from on the server, and which rows and order make it on the phone. */
 export function sourceOf({ list, ownerId }, accountId) {

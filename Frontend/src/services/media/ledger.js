@@ -1,5 +1,5 @@
+import { IN_LIST } from '../database/sql.js';
 import { AppError } from '../errors.js';
-import { IN_LIST } from '../posts/rows.js';
 
 const MIB = 1024 * 1024;
 export const CACHE_BYTES = 1024 * MIB;

@@ -1,9 +1,10 @@
 import pLimit from 'p-limit';
 import { cursorAt } from '@alcove/common/cursor.js';
 import { LIMITS } from '@alcove/common/limits.js';
+import { IN_LIST } from '../database/sql.js';
 import { ignoreMissing } from '../errors.js';
 import { openManifest } from '../media/manifest.js';
-import { IN_LIST, detachFromServer, findOwnByItems, updatePost } from './rows.js';
+import { detachFromServer, findOwnByItems, updatePost } from './rows.js';
 
 /** In these states the server has the last word. In the others, one of our own writes is on its way. */
 const SETTLED = "state IN ('shared', 'received')";
@@ -93,7 +94,6 @@ export function createMirror(account) {
         await detachFromServer(tx, row);
       }
     });
-    account.changes.emit('posts.revoked', serverIds);
     await account.media.sweep();
   }
 

@@ -1,5 +1,6 @@
 import { coalesce } from '../coalesce.js';
-import { IN_LIST, fileNamesOf, itemsOf, toRecord, updatePost } from './rows.js';
+import { IN_LIST } from '../database/sql.js';
+import { fileNamesOf, itemsOf, toRecord, updatePost } from './rows.js';
 
 /** The posts whose files were made on this phone, or brought to it to stay. */
 export function createOriginals(account) {

@@ -1,7 +1,5 @@
 import { AppError } from '../errors.js';
 
-export const IN_LIST = 'IN (SELECT value FROM json_each(?))';
-
 /** Finds a post by the phone's id or the server's. They differ only for one's own posts. */
 export const findPost = (tx, id) =>
   tx.get('SELECT * FROM posts WHERE id = ? OR server_id = ?', [id, id]);

@@ -1,6 +1,7 @@
 import { EVENTS } from '@alcove/common/names.js';
+import { IN_LIST } from '../database/sql.js';
 import { ignoreMissing } from '../errors.js';
-import { IN_LIST, findPost } from '../posts/rows.js';
+import { findPost } from '../posts/rows.js';
 
 const KIND = 'post.screenshot';
 

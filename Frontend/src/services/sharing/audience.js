@@ -1,6 +1,7 @@
 import { byName } from '../../utils/names.js';
+import { IN_LIST } from '../database/sql.js';
 import { ignoreMissing, isPassing } from '../errors.js';
-import { IN_LIST, findPost, updatePost } from '../posts/rows.js';
+import { findPost, updatePost } from '../posts/rows.js';
 
 /** Who can see one's own post: what the server confirmed, under what is still queued. */
 export function createAudience(account, narrowing) {

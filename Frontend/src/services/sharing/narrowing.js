@@ -1,5 +1,5 @@
+import { IN_LIST } from '../database/sql.js';
 import { ignoreMissing } from '../errors.js';
-import { IN_LIST } from '../posts/rows.js';
 
 const UNSHARE = 'post.unshare';
 const CLOSE_LINKS = 'links.close';

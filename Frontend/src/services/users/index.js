@@ -1,3 +1,4 @@
+import { IN_LIST } from '../database/sql.js';
 import { createAvatars } from './avatars.js';
 
 /** The one cache of people's names, pictures and badges, so that a change shows everywhere. */
@@ -17,7 +18,7 @@ export function createUsers(account) {
     );
 
   async function byIds(ids, tx = db) {
-    const rows = await tx.all('SELECT * FROM users WHERE id IN (SELECT value FROM json_each(?))', [
+    const rows = await tx.all(`SELECT * FROM users WHERE id ${IN_LIST}`, [
       JSON.stringify([...new Set(ids)]),
     ]);
     return new Map(rows.map((row) => [row.id, JSON.parse(row.profile)]));

@@ -1,0 +1,2 @@
+/** Matches a list of any length, bound as one JSON array. */
+export const IN_LIST = 'IN (SELECT value FROM json_each(?))';
