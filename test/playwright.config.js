@@ -1,5 +1,5 @@
 import { defineConfig } from '@playwright/test';
-import { findChromium } from './journeys/support/chromium.js';
+import { launchOptions } from './journeys/support/chromium.js';
 
 // Workers inherit this, and runs that overlap keep out of each other's results.
 process.env.JOURNEY_RUN ??= String(process.pid);
@@ -8,6 +8,8 @@ export default defineConfig({
   testDir: 'journeys',
   outputDir: `../test-results/${process.env.JOURNEY_RUN}`,
   globalSetup: './journeys/support/serveApp.js',
+  // Nothing here needs Babel, which would otherwise compile the whole server for each worker.
+  build: { external: ['**/*.js'] },
   fullyParallel: true,
   workers: 2,
   retries: 0,
@@ -21,14 +23,6 @@ export default defineConfig({
     locale: 'en-GB',
     actionTimeout: 20_000,
     screenshot: 'only-on-failure',
-    launchOptions: {
-      executablePath: findChromium(),
-      args: [
-        '--use-fake-device-for-media-stream',
-        '--disable-gpu',
-        '--disable-quic',
-        '--host-resolver-rules=MAP * ~NOTFOUND, EXCLUDE 127.0.0.1, EXCLUDE localhost',
-      ],
-    },
+    launchOptions,
   },
 });

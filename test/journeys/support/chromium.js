@@ -3,7 +3,23 @@ import { delimiter, join } from 'node:path';
 
 const NAMES = ['chromium', 'chromium-browser', 'google-chrome', 'chrome.exe'];
 
-export function findChromium({ CHROMIUM_PATH, PATH = '' } = process.env) {
+const DISABLED_FEATURES = [
+  // For each new context these start renderers, which cost more than the app's own start.
+  'SpareRendererForSitePerProcess',
+  'WebUIOmniboxAimPopup',
+  'WebUIOmniboxPopup',
+  // Chromium reads only the last --disable-features, so these repeat what we need of Playwright's.
+  'AimEnabled',
+  'AvoidUnnecessaryBeforeUnloadCheckSync',
+  'DestroyProfileOnBrowserClose',
+  'MediaRouter',
+  'NetworkTimeServiceQuerying',
+  'OptimizationHints',
+  'PaintHolding',
+  'PreconnectToSearch',
+];
+
+function findChromium({ CHROMIUM_PATH, PATH = '' } = process.env) {
   const onPath = NAMES.flatMap((name) => PATH.split(delimiter).map((folder) => join(folder, name)));
   const found = (CHROMIUM_PATH ? [CHROMIUM_PATH] : onPath).find(existsSync);
   if (found) return found;
@@ -11,3 +27,14 @@ export function findChromium({ CHROMIUM_PATH, PATH = '' } = process.env) {
     'The journeys need Chromium: put it on PATH, or set CHROMIUM_PATH to its program.',
   );
 }
+
+export const launchOptions = {
+  executablePath: findChromium(),
+  args: [
+    '--use-fake-device-for-media-stream',
+    '--disable-gpu',
+    '--disable-quic',
+    `--disable-features=${DISABLED_FEATURES}`,
+    '--host-resolver-rules=MAP * ~NOTFOUND, EXCLUDE 127.0.0.1, EXCLUDE localhost',
+  ],
+};
