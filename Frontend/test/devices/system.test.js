@@ -53,13 +53,23 @@ test('capture stays blocked until every screen that blocked it lets go', async (
 
 test('links arrive at launch and while running', async () => {
   expect(await links.initial()).toBeNull();
-  phone.launchLink = 'alcove://invite/first';
+  phone.link = 'alcove://invite/first';
   const heard = [await links.initial()];
   const unsubscribe = links.subscribe((url) => heard.push(url));
   phone.openLink('alcove://invite/second');
   unsubscribe();
   phone.openLink('alcove://invite/third');
   expect(heard).toEqual(['alcove://invite/first', 'alcove://invite/second']);
+});
+
+test('a link that opens a new window arrives once, though Android raises no event for it', () => {
+  const heard = [];
+  const unsubscribe = links.subscribe((url) => heard.push(url));
+  phone.setAppState('background');
+  phone.link = 'alcove://invite/later';
+  ['active', 'background', 'active'].forEach(phone.setAppState);
+  unsubscribe();
+  expect(heard).toEqual(['alcove://invite/later']);
 });
 
 test.each([

@@ -17,7 +17,8 @@ const conditions = () => ({
   appState: 'active',
   online: true,
   diskFull: false,
-  launchLink: null,
+  /** The link that the app was last started or opened with. */
+  link: null,
   systemVersion: isIos ? '18.0' : 35,
   /** 'undetermined', 'granted' or 'denied'. Asking turns the first into the second. */
   permissions: { camera: 'undetermined', microphone: 'undetermined' },
@@ -60,7 +61,10 @@ export const phone = {
     phone.online = isConnected;
     phone.events.emit('onNetworkStateChanged', { isConnected });
   },
-  openLink: (url) => phone.events.emit('url', { url }),
+  openLink(url) {
+    phone.link = url;
+    phone.events.emit('url', { url });
+  },
   pressBack: () => DeviceEventEmitter.emit('hardwareBackPress'),
   takeScreenshot: () => phone.events.emit('onScreenshot'),
 

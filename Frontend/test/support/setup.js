@@ -61,7 +61,6 @@ Object.assign(globalThis, jest.requireActual('./webGlobals.js'), { WebSocket, XM
 Dimensions.set({ window: DISPLAY, screen: DISPLAY });
 AppState.addEventListener = addListener;
 Linking.addEventListener = addListener;
-Linking.getInitialURL = async () => phone.launchLink;
 Object.defineProperty(AppState, 'currentState', { get: () => phone.appState });
 Object.defineProperty(Platform, 'Version', { get: () => phone.systemVersion });
 // react-native-screens checks that its view is linked.

@@ -10,6 +10,11 @@ export const ExpoSecureStore = {
   deleteValueWithKeyAsync: async (key) => phone.keychain.delete(key),
 };
 
+export const ExpoLinking = {
+  getLinkingURL: () => phone.link,
+  clearInitialURL: () => void (phone.link = null),
+};
+
 export const ExpoScreenCapture = {
   addListener,
   preventScreenCapture: async () => void (phone.captureBlocked = true),
