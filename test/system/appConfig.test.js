@@ -98,6 +98,15 @@ test('the camera is built without its ML Kit scanner', () => {
   assert.equal(android.gradleProperties.find(({ key }) => key === setting).value, 'false');
   assert.equal(ios.podfileProperties[setting], 'false');
   assert.ok(appPackage.expo.autolinking.android.buildFromSource.includes('expo-camera'));
+
+  const camera = readFileSync(join(PACKAGES, 'expo-camera/android/src/main/AndroidManifest.xml'));
+  const [download] = /com\.google\.mlkit[\w.]+/.exec(camera);
+  const entry = application['meta-data'].find(({ $ }) => $['android:name'] === download);
+  assert.equal(entry.$['tools:node'], 'remove');
+});
+
+test('Android does not mirror the layout for a right-to-left system language', () => {
+  assert.equal(application.$['android:supportsRtl'], 'false');
 });
 
 test('alcove:// links open the app', () => {
