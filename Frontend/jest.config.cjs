@@ -4,7 +4,6 @@ const path = require('node:path');
 const ES_MODULES = [
   '@reduxjs',
   '@shopify/flash-list',
-  'client-zip',
   'immer',
   'lucide-react-native',
   'p-limit',

@@ -61,12 +61,7 @@ export function createFiles(root) {
 
     uri: async (path) => pathToFileURL(locate(path)).href,
 
-    adopt: (uri, path) =>
-      writing(locate(path), async (file) => {
-        // Copied, because the source may be on another volume.
-        await fs.copyFile(fileURLToPath(uri), file);
-        await fs.rm(fileURLToPath(uri));
-      }),
+    adopt: (uri, path) => writing(locate(path), (file) => fs.rename(fileURLToPath(uri), file)),
 
     discard: (uri) => fs.rm(fileURLToPath(uri), { force: true }),
 

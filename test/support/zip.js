@@ -23,6 +23,7 @@ export function unzip(zip) {
     const start = header + 30 + zip.readUInt16LE(header + 26) + zip.readUInt16LE(header + 28);
     const bytes = zip.subarray(start, start + zip.readUInt32LE(at + 20));
     assert.equal(crc32(bytes), zip.readUInt32LE(at + 16));
+    assert.deepEqual(zip.subarray(header + 4, header + 28), zip.subarray(at + 6, at + 30));
     files.push([zip.toString('utf8', at + 46, nameEnd), bytes]);
     at = nameEnd + zip.readUInt16LE(at + 30) + zip.readUInt16LE(at + 32);
   }

@@ -1,9 +1,12 @@
 import assert from 'node:assert/strict';
+import { readFile } from 'node:fs/promises';
 import { before, describe, it } from 'node:test';
 import { deflateRawSync } from 'node:zlib';
+import CRC32 from 'crc-32';
 import fc from 'fast-check';
 import { readDirectory } from '../../Frontend/src/services/archive/zip/directory.js';
-import { writeZip } from '../../Frontend/src/services/archive/zip/writing.js';
+import { readEntry } from '../../Frontend/src/services/archive/zip/reading.js';
+import { createZip } from '../../Frontend/src/services/archive/zip/writing.js';
 import { contentsOf, exportFrom, footprintOf, importInto } from '../support/archive.js';
 import { eventually, samples, worldForSuite } from '../support/index.js';
 import { unzip, zipUp } from '../support/zip.js';
@@ -39,6 +42,11 @@ const ACCEPTED = {
     ),
   'with backslashes, two folders deep': (files) =>
     zipUp(renamed(files, (name) => `Backup/alcove/${name}`.replaceAll('/', '\\'))),
+  'with very long names': (files) =>
+    zipUp(
+      renamed(files, (name) => `${'deep/'.repeat(200)}${name}`),
+      { method: 0 },
+    ),
   'with a BOM and CRLF in its JSON': (files) =>
     zipUp(rewritten(rewritten(files, /\n/g, '\r\n'), /^/, '\uFEFF')),
   'with copies of its folders': (files) =>
@@ -105,6 +113,16 @@ describe('importing a file', () => {
     ({ zip } = await exportFrom(maya));
   });
 
+  it('takes an export that the first release made', async () => {
+    const fixture = (ending) => readFile(new URL(`fixtures/export-1.0.${ending}`, import.meta.url));
+    const phone = await world.phone('Priya');
+    assert.equal((await importInto(phone, await fixture('zip'))).added, 3);
+    assert.deepEqual(
+      JSON.parse(JSON.stringify(await contentsOf(phone))),
+      JSON.parse(await fixture('json')),
+    );
+  });
+
   for (const [how, make] of Object.entries(ACCEPTED)) {
     it(`takes an export zipped again ${how}`, async () => {
       const phone = await world.phone('Priya');
@@ -139,8 +157,9 @@ describe('importing a file', () => {
   it('writes and reads more than 65,535 files', async () => {
     const { files } = maya.devices;
     const names = Array.from({ length: 65_600 }, (_, index) => `${index}`);
-    const entries = names.map((name) => ({ name, input: name }));
-    const size = await writeZip(files, 'many.zip', entries);
+    const many = createZip(files, 'many.zip');
+    for (const name of names) await many.add(name, name, new Date());
+    const size = await many.end();
 
     const end64 = Buffer.from(await files.read('many.zip', size - 98, 56));
     assert.deepEqual([end64.readUInt32LE(0), end64.readUInt32LE(32)], [0x06064b50, names.length]);
@@ -150,5 +169,24 @@ describe('importing a file', () => {
       found.map(({ name }) => name),
       names,
     );
+  });
+
+  it('writes and reads places beyond 4 GB', async (t) => {
+    const { files } = maya.devices;
+    const filler = new Uint8Array(2 ** 28);
+    // The filler is neither summed nor stored, which leaves a hole in the file.
+    t.mock.method(CRC32, 'buf', () => 0, { times: 17 });
+    const write = (path, bytes, at) => bytes === filler || files.write(path, bytes, at);
+    const large = createZip({ write }, 'large.zip');
+    for (let n = 0; n < 17; n += 1) await large.add(`${n}`, [filler], new Date());
+    await large.add('last', 'Far out', new Date());
+    await large.end();
+
+    const found = [];
+    for await (const some of readDirectory(files, 'large.zip')) found.push(...some);
+    assert.equal(found.at(-1).offset, 17 * (2 ** 28 + 30) + 10 + 7 * 2);
+    const pieces = [];
+    await readEntry(files, 'large.zip', found.at(-1), (bytes) => pieces.push(bytes));
+    assert.equal(String(Buffer.concat(pieces)), 'Far out');
   });
 });

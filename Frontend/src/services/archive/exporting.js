@@ -3,9 +3,9 @@ import { EXTENSIONS } from '../media/fileTypes.js';
 import { askPatiently } from './asking.js';
 import { FILE_FIELDS, INDEX_NAME, POST_NAME, folderOf, indexJson, postJson } from './format.js';
 import { eachOwnPost, fetchOwnPosts } from './ownPosts.js';
-import { createChecksum, createMeter, readPieces } from './pieces.js';
+import { createMeter, readPieces } from './pieces.js';
 import { requireRoom } from './refusals.js';
-import { writeZip } from './zip/writing.js';
+import { createZip } from './zip/writing.js';
 
 /** About what a post's JSON and headers take. */
 const POST_BYTES = 4096;
@@ -64,16 +64,19 @@ export async function exportPosts(account, path, { localOnly = false, ...transfe
     return post.items.length > 0;
   }
 
-  async function* copy(source, checksum) {
+  async function* copy(source) {
     for await (const bytes of readPieces(files, source.path, source)) {
-      checksum.add(bytes);
       await advance(bytes.length);
       yield bytes;
     }
   }
 
-  /** Yields an item's files, then adds it to `exported` unless its main file is missing. */
-  async function* itemEntries(post, item, exported) {
+  const zip = createZip(files, path);
+  const addFile = (post, name, input) =>
+    zip.add(`${folderOf(post)}/${name}`, input, new Date(post.createdAt));
+
+  /** Stores an item's files, then adds it to `exported` unless its main file is missing. */
+  async function addItem(post, item, exported) {
     const described = {};
     for (const [variant, field] of item.kind === 'text' ? [] : Object.entries(FILE_FIELDS)) {
       const file = fileOf(item, variant);
@@ -82,38 +85,28 @@ export async function exportPosts(account, path, { localOnly = false, ...transfe
       if (!source) return;
       const stem = `${exported.length + 1}-${file.isPreview ? 'preview' : item.kind}`;
       const name = `${stem}.${EXTENSIONS[file.mime]}`;
-      const checksum = createChecksum();
-      yield { name, input: copy(source, checksum) };
-      described[field] = { name, size: checksum.size, crc32: checksum.crc32 };
+      described[field] = { name, ...(await addFile(post, name, copy(source))) };
     }
     exported.push({ ...item, ...described });
   }
 
-  async function* postEntries(post) {
+  async function addPost(post) {
     const exported = [];
     if (await canBeHad(post)) {
-      for (const item of post.items) yield* itemEntries(post, item, exported);
+      for (const item of post.items) await addItem(post, item, exported);
     }
     const missing = post.items.length - exported.length;
     if (post.items.some((item) => item.file)) report.lostFiles += missing;
     else if (missing || !exported.length) return void (report.leftOut += 1);
     if (!exported.length) return;
     report.posts += 1;
-    yield { name: POST_NAME, input: postJson(post, exported) };
+    await addFile(post, POST_NAME, postJson(post, exported));
   }
 
-  async function* entries() {
-    for await (const post of eachOwnPost(account)) {
-      const folder = folderOf(post);
-      const lastModified = new Date(post.createdAt);
-      for await (const { name, input } of postEntries(post)) {
-        yield { name: `${folder}/${name}`, input, lastModified };
-      }
-      await advance(POST_BYTES);
-    }
-    yield { name: INDEX_NAME, input: indexJson(report.posts) };
+  for await (const post of eachOwnPost(account)) {
+    await addPost(post);
+    await advance(POST_BYTES);
   }
-
-  const bytes = await writeZip(files, path, entries());
-  return { ...report, bytes };
+  await zip.add(INDEX_NAME, indexJson(report.posts), new Date());
+  return { ...report, bytes: await zip.end() };
 }

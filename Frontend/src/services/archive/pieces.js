@@ -1,7 +1,8 @@
 import CRC32 from 'crc-32';
 import { cancelledError } from '../errors.js';
 
-export const PIECE_BYTES = 256 * 1024;
+/** Each read or write opens its file, so few large ones beat many small ones. */
+export const PIECE_BYTES = 1024 * 1024;
 /** A phone reads and writes on the JavaScript thread. After this long, the screen gets a turn. */
 const BUSY_MS = 50;
 
@@ -47,10 +48,19 @@ export function createAppender(files, path) {
   }
 
   return {
+    size: () => size,
+
     async append(bytes) {
+      // A whole piece goes out as it is, without being copied.
+      if (bytes.length >= PIECE_BYTES && waiting.length) await flush();
       waiting.push(bytes);
       size += bytes.length;
       if (size - written >= PIECE_BYTES) await flush();
+    },
+
+    /** Stores a change made to `bytes` since they were appended at `offset`. */
+    async amend(bytes, offset) {
+      if (offset < written) await files.write(path, bytes, offset);
     },
 
     /** Resolves to the file's size. */

@@ -7,12 +7,12 @@ import {
   LOCATOR_64,
   MAX_16,
   MAX_32,
+  ZIP64_EXTRA,
   fieldsOf,
 } from './records.js';
 
 /** More than the longest possible entry: 46 bytes and three fields of 64 KiB. */
 const WINDOW_BYTES = 256 * 1024;
-const ZIP64_EXTRA = 1;
 const ENCRYPTED_FLAG = 1;
 
 const brokenListError = () => damagedError('its list of files can’t be read');

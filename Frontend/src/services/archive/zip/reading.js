@@ -1,14 +1,30 @@
 import pako from 'pako';
-import { createChecksum, readPieces } from '../pieces.js';
+import { PIECE_BYTES, createChecksum, readPieces } from '../pieces.js';
 import { damagedError, unsupportedError } from '../refusals.js';
-import { LOCAL_HEADER, fieldsOf } from './records.js';
+import { DEFLATED, LOCAL_HEADER, STORED, fieldsOf } from './records.js';
 
-const STORED = 0;
-const DEFLATED = 8;
 /** Deflate can grow a thousandfold, so it is fed little at a time. */
 const FEED_BYTES = 16 * 1024;
+const USUAL_HEADER_BYTES = 512;
 
 export const alteredError = ({ name }) => damagedError(`${name} is not as it was exported`);
+
+/** The first read takes in the entry's header too, so a small file costs only one. */
+async function* packedBytes(files, path, entry) {
+  const { offset, packedSize } = entry;
+  const head = await files.read(
+    path,
+    offset,
+    USUAL_HEADER_BYTES + Math.min(packedSize, PIECE_BYTES),
+  );
+  const { holds, u16 } = fieldsOf(head);
+  if (!holds(LOCAL_HEADER)) throw alteredError(entry);
+  const headerSize = LOCAL_HEADER.size + u16(26) + u16(28);
+  const first = head.subarray(headerSize, headerSize + packedSize);
+  yield first;
+  const start = offset + headerSize + first.length;
+  yield* readPieces(files, path, { start, size: packedSize - first.length });
+}
 
 async function* inflated(entry, pieces) {
   const inflater = new pako.Inflate({ raw: true });
@@ -33,10 +49,7 @@ export async function readEntry(files, path, entry, onBytes) {
       'Alcove can’t read this kind of compression. Zip it again with “Deflate” or “Store”.',
     );
   }
-  const header = fieldsOf(await files.read(path, entry.offset, LOCAL_HEADER.size));
-  if (!header.holds(LOCAL_HEADER)) throw alteredError(entry);
-  const start = entry.offset + LOCAL_HEADER.size + header.u16(26) + header.u16(28);
-  const packed = readPieces(files, path, { start, size: entry.packedSize });
+  const packed = packedBytes(files, path, entry);
 
   const checksum = createChecksum();
   for await (const bytes of entry.method === STORED ? packed : inflated(entry, packed)) {

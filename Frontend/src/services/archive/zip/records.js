@@ -5,6 +5,10 @@ export const END_64 = { signature: 0x06064b50, size: 56 };
 export const LOCATOR_64 = { signature: 0x07064b50, size: 20 };
 export const END = { signature: 0x06054b50, size: 22 };
 
+export const STORED = 0;
+export const DEFLATED = 8;
+export const ZIP64_EXTRA = 1;
+
 /** A field that holds its largest value has its real one in a ZIP64 record. */
 export const MAX_16 = 0xffff;
 export const MAX_32 = 0xffffffff;
