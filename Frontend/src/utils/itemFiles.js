@@ -1,5 +1,6 @@
 import { LIMITS } from '@alcove/common/limits.js';
 
+export const PREVIEW_MIME = 'image/jpeg';
 /** Previews load unasked as cards scroll by, so a sender must not be able to make them large. */
 const PREVIEW_MAX_BYTES = 2 * 1024 * 1024;
 
@@ -17,7 +18,7 @@ export function fileOf(item, variant) {
     isPreview,
     mediaKey: item[fields.key],
     name: item[fields.name],
-    mime: isPreview ? 'image/jpeg' : item.mime,
+    mime: isPreview ? PREVIEW_MIME : item.mime,
     maxBytes: isPreview ? PREVIEW_MAX_BYTES : LIMITS.fileBytes,
   };
 }

@@ -3,7 +3,8 @@
  * are named after the entry alone, so a run that a kill cut short is finished by running again.
  */
 import { LIMITS } from '@alcove/common/limits.js';
-import { PREVIEW_MIME } from '../media/fileTypes.js';
+import { PREVIEW_MIME } from '../../utils/itemFiles.js';
+import { MAX_PLACEHOLDER_LENGTH } from '../media/manifest.js';
 import { fileOf, previewNameOf } from './fileNames.js';
 import { openBoxes, statedSeconds } from './mp4/boxes.js';
 import { scrubMovie } from './mp4/scrub.js';
@@ -12,7 +13,6 @@ import { unreadable, videoTooLarge, videoTooLong } from './refusals.js';
 const PHOTO = { maxEdge: LIMITS.photoEdge, quality: 0.88 };
 const PREVIEW = { maxEdge: LIMITS.previewEdge, quality: 0.72 };
 const PLACEHOLDER = { maxEdge: 24, quality: 0.5, base64: true };
-const PLACEHOLDER_CHARS = 3000;
 /** Camera apps stop a moment after the limit that they were given. */
 const VIDEO_SLACK_SECONDS = 1;
 
@@ -50,7 +50,7 @@ export function createItemMaker({ devices, folders }) {
         Object.assign(made, { previewFile, previewSize: await moveIn(preview.uri, previewFile) });
         const previewUri = await files.uri(pathOf(previewFile), PREVIEW_MIME);
         const placeholder = await withJpeg(previewUri, PLACEHOLDER, ({ base64 }) => base64);
-        if (placeholder.length <= PLACEHOLDER_CHARS) made.placeholder = placeholder;
+        if (placeholder.length <= MAX_PLACEHOLDER_LENGTH) made.placeholder = placeholder;
       }),
     ]);
     return made;

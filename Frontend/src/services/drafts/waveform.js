@@ -1,5 +1,4 @@
 import { peaks } from '../../utils/peaks.js';
+import { MAX_WAVEFORM_BARS } from '../media/manifest.js';
 
-const STORED_BARS = 64;
-
-export const toWaveform = (levels) => peaks(levels, Math.min(STORED_BARS, levels.length));
+export const toWaveform = (levels) => peaks(levels, Math.min(MAX_WAVEFORM_BARS, levels.length));

@@ -9,7 +9,5 @@ export const EXTENSIONS = {
   'audio/webm': 'webm',
 };
 
-export const PREVIEW_MIME = 'image/jpeg';
-
 /** Every local name is made here, so nothing that came from outside can reach a path. */
 export const newFileName = (crypto, mime) => `${crypto.uuid()}.${EXTENSIONS[mime]}`;

@@ -10,8 +10,8 @@ import { createSealer } from './sealing.js';
 
 const VERSION = 1;
 const MAX_EDGE = 16_384;
-const MAX_PLACEHOLDER_LENGTH = 3000;
-const MAX_WAVEFORM_BARS = 64;
+export const MAX_PLACEHOLDER_LENGTH = 3000;
+export const MAX_WAVEFORM_BARS = 64;
 /** A recorder overruns its limit a little. The duration is only a label, so this is generous. */
 const MAX_SECONDS = 2 * LIMITS.voiceSeconds;
 
