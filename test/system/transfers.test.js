@@ -16,6 +16,7 @@ import {
 
 const marks = (count, step) => Array.from({ length: count }, (_, n) => (n + 1) * step);
 const alone = (video) => ({ ...video, previewBytes: undefined });
+const full = () => Promise.reject(Object.assign(new Error(), { code: 'disk_full' }));
 
 /** Each part follows the one before or repeats it: nothing older is ever sent again. */
 function countRepeats(parts) {
@@ -54,6 +55,30 @@ describe('transfers', { concurrency: 3 }, () => {
       progress,
       marks(120, 1).map((done) => done / 120),
     );
+  });
+
+  it('ask where to resume only up to the first file that the server lacks', async (t) => {
+    const [maya, jonas] = await twoFriends(t);
+    const asked = () => maya.line.calls(/\/status$/).length;
+    const videos = [videoOf(100), videoOf(200), videoOf(300)];
+    await maya.publish(videos, [jonas]);
+    assert.deepEqual([asked(), partsSent(maya).length], [1, 6]);
+
+    maya.line.clearLog();
+    maya.line.loseNextReply(/^PUT \/media/);
+    await maya.publish(videos, [jonas]);
+    assert.deepEqual([asked(), partsSent(maya).length], [1 + 2, 6]);
+  });
+
+  it('write nothing past a piece that could not be stored', async (t) => {
+    const [maya, jonas] = await twoFriends(t);
+    const video = alone(videoOf(2 * MIB));
+    const post = await maya.publish(video, [jonas]);
+    const writes = t.mock.method(jonas.devices.files, 'write').mock;
+    writes.mockImplementationOnce(full, 2);
+    await assert.rejects(openFile(jonas, post), { message: /out of space/ });
+    assert.equal(writes.callCount(), 3);
+    assertIntact(await openFile(jonas, post), video);
   });
 
   it('send again at most one part for each of ten cuts', async (t) => {
@@ -127,7 +152,6 @@ describe('transfers', { concurrency: 3 }, () => {
     const [maya, jonas] = await twoFriends(t);
     const video = videoOf(2 * PIECE_BYTES);
     const post = await maya.publish(video, [jonas]);
-    const full = () => Promise.reject(Object.assign(new Error(), { code: 'disk_full' }));
     t.mock.method(jonas.devices.files, 'move', full, { times: 1 });
     await assert.rejects(openFile(jonas, post), { message: /out of space/ });
     assertIntact(await openFile(jonas, post), video);
@@ -154,10 +178,14 @@ describe('transfers', { concurrency: 3 }, () => {
     assertIntact(await openFile(jonas, second), video);
   });
 
-  it('fail with the reason when the quota is full or an original is missing', async (t) => {
+  it('fail with the reason when the quota or the phone is full, or an original is missing', async (t) => {
     const [maya, jonas] = await twoFriends(t);
     const tooMuch = await maya.publish(videoOf(41 * MIB), [jonas], { wait: false });
     assert.match((await maya.reaches(tooMuch.id, 'failed')).error, /can take up 40 MB/);
+
+    t.mock.method(maya.devices.transport, 'put', full, { times: 1 });
+    const noRoom = await maya.publish(videoOf(100), [jonas], { wait: false });
+    assert.match((await maya.reaches(noRoom.id, 'failed')).error, /out of space/);
 
     const postId = await maya.capture(videoOf(100));
     await maya.devices.files.remove(maya.account.folders.media);

@@ -30,6 +30,15 @@ describe('the pace of a transfer', () => {
     assert.deepEqual(partsAt(pace, 2000, 3), [32, 2, 2]);
   });
 
+  it('is raised by a preview that went quickly, and never lowered by one', () => {
+    const pace = createPace();
+    pace.record(0.2, 2000);
+    assert.equal(pace.pieces(), 1);
+    pace.record(0.2, 100);
+    pace.record(0.01, 2000);
+    assert.equal(pace.pieces(), 4);
+  });
+
   it('allows any time while bytes move, and gives up after 15 s without', async (t) => {
     t.mock.timers.enable({ apis: ['setTimeout'] });
     const { link, result } = hangingRequest();

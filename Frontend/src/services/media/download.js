@@ -6,6 +6,8 @@ import { createSealer, damagedError, plainSize } from './sealing.js';
 
 /** A phone's fetch buffers all that arrives, however slowly it is read, so each request is bounded. */
 const RANGE_BYTES = LARGEST_PART_PIECES * SEALED_PIECE_BYTES;
+/** The cipher runs off the JavaScript thread, so pieces are opened while the next are read. */
+const PIECES_AT_ONCE = 4;
 
 /** Returns `read(length)`, which gives exactly that many of a body's next bytes. */
 function exactReader(body, link) {
@@ -43,6 +45,8 @@ export async function downloadFile(account, post, file, { path, signal, onSize, 
   );
   let index = Math.floor(((await files.size(path)) ?? 0) / PIECE_BYTES);
   let total = null;
+  const storing = [];
+  let failure = null;
   const offset = () => index * SEALED_PIECE_BYTES;
 
   async function learnSize(response) {
@@ -50,6 +54,21 @@ export async function downloadFile(account, post, file, { path, signal, onSize, 
     const size = plainSize(total);
     if (size === null || size > file.maxBytes) throw damagedError();
     await onSize(size);
+  }
+
+  /** Writes in order and stops at a failure, so that the file's size says where to carry on. */
+  async function store(sealed, at, end, before) {
+    const piece = await sealer.open(sealed, at, end === total);
+    await before;
+    if (failure) return;
+    await files.write(path, piece, at * PIECE_BYTES);
+    onProgress(end / total);
+  }
+
+  async function keep(sealed, at, end) {
+    storing.push(store(sealed, at, end, storing.at(-1)).catch((error) => (failure ??= error)));
+    if (storing.length >= PIECES_AT_ONCE) await storing.shift();
+    if (failure) throw failure;
   }
 
   async function fetchRange(link) {
@@ -72,12 +91,16 @@ export async function downloadFile(account, post, file, { path, signal, onSize, 
     const read = exactReader(response.body, link);
     do {
       const end = Math.min(offset() + SEALED_PIECE_BYTES, total);
-      const piece = await sealer.open(await read(end - offset()), index, end === total);
-      await files.write(path, piece, index * PIECE_BYTES);
+      await keep(await read(end - offset()), index, end);
       index += 1;
-      onProgress(end / total);
     } while (offset() < Math.min(rangeEnd, total));
   }
 
-  while (total === null || offset() < total) await overLink(account, signal, fetchRange);
+  try {
+    while (total === null || offset() < total) await overLink(account, signal, fetchRange);
+  } finally {
+    // What has arrived is kept, and nothing is written once this has settled.
+    await Promise.all(storing);
+  }
+  if (failure) throw failure;
 }

@@ -1,6 +1,6 @@
 import { API_PREFIX } from '@alcove/common/names.js';
 import { TIMEOUT_MS } from '../api.js';
-import { cancelledError, offlineError } from '../errors.js';
+import { asAppError, cancelledError, offlineError } from '../errors.js';
 
 export const mediaUrl = (account, mediaKey) => `${account.apiUrl}${API_PREFIX}/media/${mediaKey}`;
 
@@ -27,6 +27,8 @@ export async function overLink(account, signal, work) {
     const [outcome] = await Promise.allSettled([promise]);
     clearTimeout(stall);
     if (isCancelled()) throw cancelledError();
+    // A phone stores a part before sending it, and no retry mends a full disk.
+    if (outcome.reason?.code === 'disk_full') throw asAppError(outcome.reason);
     if (outcome.status === 'rejected') throw offlineError();
     return outcome.value;
   }

@@ -12,7 +12,9 @@ export function createPace() {
 
     record(piecesSent, ms) {
       const fitting = Math.floor((piecesSent * PART_MS) / Math.max(ms, 1));
-      pieces = Math.max(1, Math.min(fitting, pieces * GROWTH, LARGEST_PART_PIECES));
+      // Less than a piece, such as a preview, is mostly waiting: it can prove a link fast, not slow.
+      const least = piecesSent < 1 ? pieces : 1;
+      pieces = Math.max(least, Math.min(fitting, pieces * GROWTH, LARGEST_PART_PIECES));
     },
   };
 }

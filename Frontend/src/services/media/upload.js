@@ -12,6 +12,8 @@ import { createSealer } from './sealing.js';
  */
 const isOutOfStep = (error) => error.status === 409 || error.status === 404;
 
+const NOTHING_HELD = { received: 0, complete: false };
+
 async function measure(account, file) {
   const path = `${account.folders.media}/${file.name}`;
   const size = await account.devices.files.size(path);
@@ -43,11 +45,8 @@ async function sendPart(account, { mediaKey, total }, { offset, bytes }, { signa
   if (status !== 200) throw account.failure(status, body);
 }
 
-async function sendFile(account, { serverId, key }, file, { signal, pace, onSent }) {
+async function sendFile(account, { serverId, key }, file, { from, signal, pace, onSent }) {
   const { files, crypto } = account.devices;
-  const held = await account.api.get(`/media/${file.mediaKey}/status`, { signal });
-  if (held.complete) return;
-
   const sealer = await createSealer(crypto, { postId: serverId, key }, file.mediaKey);
   const sealPart = createPartSealer(files, sealer, file);
   const partAt = async (offset) =>
@@ -56,12 +55,11 @@ async function sendFile(account, { serverId, key }, file, { signal, pace, onSent
   async function sendTimed(part) {
     const startedAt = Date.now();
     await sendPart(account, file, part, { signal, onSent });
-    if (part.bytes.length < SEALED_PIECE_BYTES) return;
     pace.record(part.bytes.length / SEALED_PIECE_BYTES, Date.now() - startedAt);
   }
 
-  onSent(held.received);
-  let part = await partAt(held.received);
+  onSent(from);
+  let part = await partAt(from);
   while (part) {
     [, part] = await Promise.all([sendTimed(part), partAt(part.offset + part.bytes.length)]);
   }
@@ -77,9 +75,19 @@ export async function uploadPost(account, post, { signal, onProgress } = {}) {
   let done = 0;
   const onSent = (bytes) => onProgress?.((done + bytes) / total);
 
+  // Files go in order, so the server has nothing of those after the first that it lacks.
+  let isResuming = true;
+  async function heldOf({ mediaKey }) {
+    if (!isResuming) return NOTHING_HELD;
+    const held = await account.api.get(`/media/${mediaKey}/status`, { signal });
+    isResuming = held.complete;
+    return held;
+  }
+
   try {
     for (const file of files) {
-      await sendFile(account, post, file, { signal, pace, onSent });
+      const { received, complete } = await heldOf(file);
+      if (!complete) await sendFile(account, post, file, { from: received, signal, pace, onSent });
       onSent(file.total);
       done += file.total;
     }
