@@ -55,6 +55,12 @@ test('each iOS prompt says what Alcove does with the permission', () => {
   for (const key of prompts) assert.match(ios.infoPlist[key], purposes[key]);
 });
 
+test('iOS starts in a scene, without which a build by Xcode 27 stops at launch', () => {
+  const { UISceneConfigurations: roles } = ios.infoPlist.UIApplicationSceneManifest;
+  const [scene] = roles.UIWindowSceneSessionRoleApplication;
+  assert.equal(scene.UISceneDelegateClassName, 'EXExpoAppSceneDelegate');
+});
+
 test('nothing runs in the background', () => {
   assert.deepEqual(ios.infoPlist.UIBackgroundModes ?? [], []);
   assert.deepEqual(application.service ?? [], []);
