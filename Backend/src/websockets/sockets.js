@@ -2,6 +2,7 @@ import { EVENTS, HINT_TOPICS } from '@alcove/common/names.js';
 import { Server } from 'socket.io';
 import { reportError } from '../core/errors.js';
 import { createEvents } from './events.js';
+import { GatheringWebSocketServer } from './gathering.js';
 import { createRelay } from './relay.js';
 import { createCounter, createDispatcher } from './requests.js';
 
@@ -15,6 +16,7 @@ export async function createSockets(context) {
   const dispatch = await createDispatcher(context, count);
   const io = new Server({
     transports: ['websocket'],
+    wsEngine: GatheringWebSocketServer,
     serveClient: false,
     maxHttpBufferSize: MAX_EVENT_BYTES,
     connectTimeout: 15_000,
