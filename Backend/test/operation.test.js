@@ -2,6 +2,8 @@ import assert from 'node:assert/strict';
 import { randomBytes } from 'node:crypto';
 import { once } from 'node:events';
 import { describe, test } from 'node:test';
+import { setTimeout as sleep } from 'node:timers/promises';
+import { CHECK_MS } from '../src/core/gaps.js';
 import { readSettings } from '../src/core/settings.js';
 import { createServer } from '../src/server.js';
 import {
@@ -122,6 +124,35 @@ describe('operation', () => {
     events.disconnect(db, [ann.id]);
     await command.close();
     await eventually(() => !socket.connected);
+  });
+
+  test('a process that ends in good order sends no phone looking again', async (t) => {
+    const own = await serverFor(t);
+    const socket = await (await own.member()).connect();
+    const leaving = await startServer({ beside: own });
+    // One that vanishes without a word does, and its hint shows that a check has just been made.
+    await own.database.query(
+      `SELECT set_config('application_name', 'alcove listener', false), pg_sleep($1)`,
+      [(1.5 * CHECK_MS) / 1000],
+    );
+    await socket.next('sync.hint', isFullHint);
+    await leaving.close();
+    await sleep(1.2 * CHECK_MS);
+    assert.deepEqual(socket.heard, []);
+  });
+
+  test('a lone process publishes nothing, and starts as soon as it has company', async (t) => {
+    const own = await serverFor(t);
+    const ann = await own.member();
+    await createPost(ann);
+    await sleep(200);
+    const other = await startServer({ beside: own });
+    const socket = await createClient(other.url, ann.token).connect();
+    await createPost(ann);
+    await socket.next('sync.hint');
+    const published = await own.database.query('SELECT id FROM socket_io_attachments');
+    await other.close();
+    assert.equal(published.length, 1);
   });
 
   test('processes that start together on an empty database all come up', async () => {

@@ -1,6 +1,6 @@
 import { listenerIds, markAsListener } from '../repositories/system.js';
 
-const CHECK_MS = 1000;
+export const CHECK_MS = 1000;
 
 /**
  * Notices when deliveries between processes may have been lost. `onGap` has this process's phones
@@ -47,6 +47,27 @@ export function watchForGaps({ pool, log, countProcesses, onGap, warnPeers }) {
       hasGap ||= Boolean(listener);
       listener = { id, client };
     },
+
+    /**
+     * Whether no other process is listening, asked afresh. One that listens later has no phones
+     * yet, or knows of its own gap. In doubt, the answer is no.
+     */
+    isAlone: () =>
+      listenerIds(pool).then(
+        (ids) => ids.every((id) => id === listener?.id),
+        () => false,
+      ),
+
+    /** A closing process's last word, which spares every phone a needless look. */
+    farewell: () => (peersHaveGap || !listener ? { gap: true } : { leaving: listener.id }),
+
+    /** Call it with the id in another process's farewell. */
+    excuse(id) {
+      if (!seen.listeners.includes(id)) return;
+      const listeners = seen.listeners.filter((other) => other !== id);
+      seen = { listeners, processes: seen.processes - 1 };
+    },
+
     failedToHear: () => void (hasGap = true),
     failedToSend: () => void (peersHaveGap = true),
     async stop() {

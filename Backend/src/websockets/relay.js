@@ -50,18 +50,23 @@ export function createRelay(io, { settings, vault, log }, { onDelivery, onGap })
     if (!pool.ending) log.warn({ err }, 'relay failed');
   }
 
-  function flush() {
+  async function flush() {
     clearTimeout(timer);
-    if (batch.length)
-      io.serverSideEmit(EVENT, Buffer.from(vault.wrap(EVENT, JSON.stringify(batch))));
+    const deliveries = batch;
     batch = [];
+    if (!deliveries.length || (await gaps.isAlone())) return;
+    io.serverSideEmit(EVENT, Buffer.from(vault.wrap(EVENT, JSON.stringify(deliveries))));
   }
 
   function send(delivery) {
     if (batch.push(delivery) === 1) timer = setTimeout(flush, GATHER_MS);
   }
 
-  const receive = (delivery) => (delivery.gap ? gaps.failedToHear() : onDelivery(delivery));
+  function receive(delivery) {
+    if (delivery.gap) gaps.failedToHear();
+    else if (delivery.leaving) gaps.excuse(delivery.leaving);
+    else onDelivery(delivery);
+  }
 
   const connect = () => (listening = connectListener());
   io.adapter(createAdapter({ query, connect }, { errorHandler }));
@@ -72,6 +77,13 @@ export function createRelay(io, { settings, vault, log }, { onDelivery, onGap })
   /** The adapter asks to listen as soon as it has a connection, so a later statement waits for it. */
   const ready = () => Promise.allSettled([listening.then(ping)]);
 
+  async function flushWhole() {
+    await flush();
+    // A batch takes three statements, and each turn in the pool's queue waits for one of them.
+    const turn = () => ping(pool);
+    await Promise.allSettled([turn().then(turn).then(turn)]);
+  }
+
   return {
     send,
     ready,
@@ -79,10 +91,10 @@ export function createRelay(io, { settings, vault, log }, { onDelivery, onGap })
     /** Sends what is waiting. Call it before closing Socket.IO, and `close` after. */
     async drain() {
       await gaps.stop();
-      flush();
       await ready();
-      // A batch takes two statements, and each turn in the pool's queue waits for one of them.
-      await Promise.allSettled([ping(pool).then(() => ping(pool))]);
+      await flushWhole();
+      send(gaps.farewell());
+      await flushWhole();
     },
 
     close: () => pool.end(),
