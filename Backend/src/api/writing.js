@@ -7,13 +7,13 @@ import { badInput } from '../core/errors.js';
  *
  * A repeat gets the first reply again. A reply that holds posts or other people must not sit in
  * storage for a month, so its route stores only `keep(reply)` and answers a repeat with
- * `replay(tx, request, kept)`.
+ * `replay(db, request, kept)`.
  *
  * A key is forgotten after 30 days, unless the route makes it `lasting`.
  */
 export function writing(
   work,
-  { keep = (reply) => reply, replay = (_tx, _request, kept) => kept, lasting = false } = {},
+  { keep = (reply) => reply, replay = (_db, _request, kept) => kept, lasting = false } = {},
 ) {
   return async function handleWrite(request, reply) {
     const { db, services } = request.server.context;
@@ -23,14 +23,13 @@ export function writing(
       throw badInput('An Idempotency-Key has 1 to 200 plain characters.');
     }
 
-    const result = await db.transaction((tx) => {
-      if (!key) return work(tx, request);
-      return services.idempotency.once(
-        tx,
-        { memberId, key, call: `${method} ${url}`, lasting },
-        { work: () => work(tx, request), keep, replay: (kept) => replay(tx, request, kept) },
-      );
-    });
+    const write = async (tx) => work(tx, request);
+    const result = await (key
+      ? services.idempotency.once(
+          { memberId, key, call: `${method} ${url}`, lasting },
+          { work: write, keep, replay: (kept) => replay(db, request, kept) },
+        )
+      : db.transaction(write));
     if (result instanceof Error) throw result;
     return result ?? reply.code(204).send();
   };

@@ -92,9 +92,8 @@ async function transact(pool, work) {
   let result;
   try {
     [, result] = await Promise.all([tx.run('BEGIN'), Promise.resolve(tx).then(work)]);
-    const committing = tx.run('COMMIT');
     isOpen = false;
-    await committing;
+    await client.query('COMMIT').catch(rethrow);
     client.release();
   } catch (error) {
     isOpen = false;

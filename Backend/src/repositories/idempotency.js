@@ -8,8 +8,8 @@ export async function claim(tx, accountId, key, callHash, lasting) {
   return added === 1;
 }
 
-export const find = (tx, accountId, key) =>
-  tx.row(
+export const find = (db, accountId, key) =>
+  db.row(
     `SELECT call_hash AS "callHash", reply_wrapped AS "replyWrapped"
      FROM idempotency_keys WHERE account_id = $1 AND key = $2`,
     [accountId, key],

@@ -19,7 +19,7 @@ export default async function friendshipRoutes(app) {
     { schema: { body: request }, config: { perMinute: 60 } },
     writing((tx, { memberId, body }) => friendships.request(tx, memberId, body), {
       keep: ({ id, state }) => ({ id, state }),
-      replay: (tx, { memberId }, kept) => friendships.describe(tx, memberId, kept),
+      replay: (db, { memberId }, kept) => friendships.describe(db, memberId, kept),
     }),
   );
 

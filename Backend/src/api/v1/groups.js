@@ -15,7 +15,7 @@ export default async function groupRoutes(app) {
   const { groups } = app.context.services;
   const withoutMembers = {
     keep: ({ id, name }) => ({ id, name }),
-    replay: (tx, { memberId }, kept) => groups.describe(tx, memberId, kept),
+    replay: (db, { memberId }, kept) => groups.describe(db, memberId, kept),
   };
 
   app.get('/groups', async ({ memberId }) => ({ groups: await groups.list(memberId) }));

@@ -43,7 +43,7 @@ export default async function postRoutes(app) {
     { bodyLimit: 2 * LIMITS.manifestBytes, schema: { body: newPost }, config: { perMinute: 300 } },
     writing((tx, { memberId, body }) => posts.create(tx, memberId, body), {
       keep: () => undefined,
-      replay: (tx, { memberId, body }) => posts.describe(tx, memberId, body.id),
+      replay: (db, { memberId, body }) => posts.describe(db, memberId, body.id),
     }),
   );
 

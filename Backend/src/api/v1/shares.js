@@ -31,8 +31,8 @@ export default async function shareRoutes(app) {
         // A phone may resend after months in a drawer, and must not undo an unshare made since.
         lasting: true,
         keep: ({ skipped }) => (skipped.length ? skipped.map(digest) : undefined),
-        replay: (tx, { params, body }, digests) =>
-          shares.describe(tx, params.id, skippedAmong(body, digests)),
+        replay: (db, { params, body }, digests) =>
+          shares.describe(db, params.id, skippedAmong(body, digests)),
       },
     ),
   );

@@ -22,7 +22,7 @@ export default async function threadRoutes(app) {
     { schema: { body: ids('userId') } },
     writing((tx, { memberId, body }) => threads.open(tx, memberId, body.userId), {
       keep: ({ id }) => id,
-      replay: (tx, { memberId }, id) => threads.describe(tx, memberId, id),
+      replay: (db, { memberId }, id) => threads.describe(db, memberId, id),
     }),
   );
 
