@@ -1,7 +1,7 @@
 /** The JSON files of an export. docs/export.md describes them. */
-import * as v from 'valibot';
+import * as s from 'superstruct';
 import { LIMITS } from '@alcove/common/limits.js';
-import { itemSchema } from '../media/manifest.js';
+import { itemSchema, itemsSchema, parse, uuid, wholeUpTo } from '../media/itemRules.js';
 import { damagedError, foreignError, newerError } from './refusals.js';
 
 const FORMAT = 'alcove-export';
@@ -14,49 +14,39 @@ export const POSTS_FOLDER = 'posts';
 /** The field of an exported item that describes each of its two files. */
 export const FILE_FIELDS = { full: 'file', preview: 'preview' };
 
-const uuid = v.pipe(v.string(), v.uuid(), v.toLowerCase());
-const count = v.pipe(v.number(), v.integer(), v.minValue(0));
-const file = v.object({
-  name: v.string(),
-  size: v.pipe(count, v.maxValue(LIMITS.fileBytes)),
-  crc32: count,
-});
-const item = itemSchema({ file: { file }, preview: { preview: v.optional(file) } });
+const TIMESTAMP = /^\d{4}-\d\d-\d\d[T ]\d\d:\d\d:\d\d(\.\d+)?(Z| ?[+-]\d\d(:?\d\d)?)$/;
 
-const indexSchema = v.object({ version: v.literal(VERSION), posts: count });
+const id = s.coerce(uuid, s.string(), (text) => text.toLowerCase());
+const count = s.min(s.integer(), 0);
+const timestamp = s.pattern(s.string(), TIMESTAMP);
+const file = s.object({ name: s.string(), size: wholeUpTo(LIMITS.fileBytes), crc32: count });
+const item = itemSchema({ file: { file }, preview: { preview: s.optional(file) } });
 
-const postSchema = v.object({
-  id: uuid,
-  serverId: v.nullish(uuid, null),
+const indexSchema = s.object({ version: s.literal(VERSION), posts: count });
+
+const postSchema = s.object({
+  id,
+  serverId: s.defaulted(s.nullable(id), null),
   // Lists are ordered by this text, so it must be in the one form that the app writes.
-  createdAt: v.pipe(
-    v.string(),
-    v.isoTimestamp(),
-    v.transform((time) => new Date(time).toJSON()),
-    v.string(),
-  ),
-  items: v.pipe(
-    v.array(item),
-    v.minLength(1),
-    v.maxLength(LIMITS.itemsPerPost),
-    v.checkItems(({ id }, index, items) => items.findIndex((other) => other.id === id) === index),
-  ),
+  createdAt: s.coerce(timestamp, timestamp, (time) => new Date(time).toJSON()),
+  items: itemsSchema(item),
 });
 
 const toJson = (value) => `${JSON.stringify(value, null, 2)}\n`;
 
 function checked(schema, value, name) {
-  const { success, output, issues } = v.safeParse(schema, value, { abortEarly: true });
-  if (success) return output;
-  throw damagedError(`${name} has no valid ${v.getDotPath(issues[0]) ?? 'content'}`);
+  const [error, output] = parse(schema, value);
+  if (!error) return output;
+  throw damagedError(`${name} has no valid ${error.path.join('.') || 'content'}`);
 }
 
 /** Keeps the fields of the format, so no key or local name gets out, and none that import refuses. */
-function exportedItem(stored) {
-  const { issues = [] } = v.safeParse(item, stored);
-  const odd = issues.map(({ path }) => path[0].key);
+function exportedItem({ size, previewSize, ...stored }) {
+  const [error, output] = parse(item, stored);
+  if (!error) return output;
+  const odd = error.failures().map(({ path }) => path[0]);
   const fields = Object.entries(stored).filter(([name]) => !odd.includes(name));
-  return v.parse(item, { ...Object.fromEntries(fields), size: undefined, previewSize: undefined });
+  return s.mask(Object.fromEntries(fields), item);
 }
 
 export const indexJson = (posts) =>

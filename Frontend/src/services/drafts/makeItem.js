@@ -4,7 +4,7 @@
  */
 import { LIMITS } from '@alcove/common/limits.js';
 import { PREVIEW_MIME } from '../../utils/itemFiles.js';
-import { MAX_PLACEHOLDER_LENGTH } from '../media/manifest.js';
+import { MAX_PLACEHOLDER_LENGTH } from '../media/itemRules.js';
 import { fileOf, previewNameOf } from './fileNames.js';
 import { openBoxes, statedSeconds } from './mp4/boxes.js';
 import { scrubMovie } from './mp4/scrub.js';
