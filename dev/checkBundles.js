@@ -20,9 +20,9 @@ const HAS_BYTECODE = !(process.platform === 'linux' && process.arch === 'arm64')
 const isUnshipped = (source) =>
   !source.includes('node_modules/') && /(^|\/)(dev|test|bench|Backend)\//.test(source);
 
-async function check(platform, file) {
+async function check(platform, file, mapFile) {
   const bundle = await fs.readFile(file);
-  const { sources } = JSON.parse(await fs.readFile(`${file}.map`, 'utf8'));
+  const { sources } = JSON.parse(await fs.readFile(mapFile, 'utf8'));
   // Hermes keeps a string that is not plain ASCII as UTF-16.
   const holds = (word) => bundle.includes(word) || bundle.includes(word, 0, 'utf16le');
   const form = HAS_BYTECODE ? 'bytecode' : 'JavaScript';
@@ -42,16 +42,24 @@ async function check(platform, file) {
 }
 
 const scratch = await fs.mkdtemp(join(tmpdir(), 'alcove-bundles-'));
-const folder = join(scratch, 'export');
-try {
-  const args = [...PLATFORMS.flatMap((platform) => ['--platform', platform]), '--source-maps'];
+
+/** Resolves to a function that gives the path of a platform's bundle. */
+async function build(name, ...flags) {
+  const folder = join(scratch, name);
+  const args = [...PLATFORMS.flatMap((platform) => ['--platform', platform]), ...flags];
   if (!HAS_BYTECODE) args.push('--no-bytecode');
   // Metro caches code with the address inlined, in TMPDIR. A real build must never reuse this one's.
   await exportApp(SHIPPED_APP, folder, args, { EXPO_PUBLIC_API_URL: API_URL, TMPDIR: scratch });
-
   const { fileMetadata } = JSON.parse(await fs.readFile(join(folder, 'metadata.json'), 'utf8'));
+  return (platform) => join(folder, fileMetadata[platform].bundle);
+}
+
+try {
+  // A source map takes the line tables out of a bundle, so that export only names the modules.
+  const plain = await build('plain');
+  const mapped = await build('mapped', '--source-maps');
   for (const platform of PLATFORMS) {
-    for (const fault of await check(platform, join(folder, fileMetadata[platform].bundle))) {
+    for (const fault of await check(platform, plain(platform), `${mapped(platform)}.map`)) {
       console.error(fault);
       process.exitCode = 1;
     }
