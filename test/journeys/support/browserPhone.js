@@ -11,6 +11,17 @@ function installInPage(apiUrl) {
   Object.defineProperty(navigator, 'onLine', { get: () => sessionStorage.online !== 'false' });
 }
 
+// A journey clicks faster than a hand can, and the app ignores the second half of a double tap.
+// So each click is dated a second after the one before, unless it is part of a `dblclick`.
+function spaceClicksInPage() {
+  let ahead = 0;
+  const date = (click) => {
+    if (click.detail < 2) ahead += 1000;
+    Object.defineProperty(click, 'timeStamp', { value: click.timeStamp + ahead });
+  };
+  window.addEventListener('click', date, true);
+}
+
 function switchInPage(isOnline) {
   sessionStorage.online = isOnline;
   window.dispatchEvent(new Event(isOnline ? 'online' : 'offline'));
@@ -43,6 +54,7 @@ export async function openBrowserPhone(browser, world, options = {}) {
   const faults = watchForFaults(context, { appUrl, apiUrl: line.url });
   const allowed = [];
   await context.addInitScript(installInPage, line.url);
+  await context.addInitScript(spaceClicksInPage);
   const page = await context.newPage();
   await prepare?.(page);
 

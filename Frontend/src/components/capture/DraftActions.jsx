@@ -50,6 +50,7 @@ function ItemActions({ items, focus }) {
             icon={ArrowLeft}
             size={36}
             label="Move earlier"
+            repeatable
             disabled={index === 0}
             onPress={() => move(-1)}
           />
@@ -57,6 +58,7 @@ function ItemActions({ items, focus }) {
             icon={ArrowRight}
             size={36}
             label="Move later"
+            repeatable
             disabled={index === items.length - 1}
             onPress={() => move(1)}
           />

@@ -14,6 +14,7 @@ export function PagerDots({ index, count, onChange }) {
         size={32}
         icon={ChevronLeft}
         label="Previous item"
+        repeatable
         disabled={index === 0}
         onPress={() => onChange(index - 1)}
       />
@@ -33,6 +34,7 @@ export function PagerDots({ index, count, onChange }) {
         size={32}
         icon={ChevronRight}
         label="Next item"
+        repeatable
         disabled={index === count - 1}
         onPress={() => onChange(index + 1)}
       />

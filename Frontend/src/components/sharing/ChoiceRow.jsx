@@ -6,6 +6,7 @@ import { Checkbox } from '../common/Checkbox.jsx';
 import { Disc } from '../common/Disc.jsx';
 import { ListRow } from '../common/ListRow.jsx';
 import { PersonRow } from '../common/PersonRow.jsx';
+import { useSingleTap } from '../common/useSingleTap.js';
 import { LINKED_DETAIL, LinkToggle } from './LinkToggle.jsx';
 import { friendCount } from './words.js';
 
@@ -27,6 +28,7 @@ export function GroupChoice({ group, ticked, audience, onToggle }) {
 
 /** `member` is this friend's place in the audience, if they have one. */
 export function FriendChoice({ user, member, onToggle, onToggleLink }) {
+  const tapBox = useSingleTap(onToggle, true);
   const link = member && <LinkToggle user={user} linked={member.linked} onPress={onToggleLink} />;
   const detail = member?.linked && LINKED_DETAIL;
   if (member?.already) {
@@ -56,7 +58,7 @@ export function FriendChoice({ user, member, onToggle, onToggleLink }) {
             aria-hidden
             accessible={false}
             tabIndex={-1}
-            onPress={onToggle}
+            onPress={tapBox}
             style={styles.box}
           >
             <Checkbox checked={Boolean(member)} />
