@@ -1,4 +1,5 @@
 import './coveredScreens.css';
+import './playRefusals.js';
 import { createBrowserDevices } from './devices/index.js';
 
 export { OnlyTab as Frame } from './OnlyTab.jsx';

@@ -1,7 +1,7 @@
 import Mic from 'lucide-react-native/icons/mic';
 import { StyleSheet, View } from 'react-native';
-import { useMediaSource } from '../../hooks/useMediaSource.js';
-import { colors, space } from '../../utils/theme.js';
+import { usePicture } from '../../hooks/usePicture.js';
+import { colors, column, space } from '../../utils/theme.js';
 import { MediaNote } from './MediaNote.jsx';
 import { Picture, PictureLayer } from './Picture.jsx';
 import { TextPanel } from './TextPanel.jsx';
@@ -18,7 +18,7 @@ function TextItem({ item, textOverflow, children }) {
 }
 
 function PhotoItem({ postId, item, active, children }) {
-  const full = useMediaSource(postId, item, 'full', { enabled: active });
+  const full = usePicture(postId, item, 'full', { enabled: active });
   return (
     <>
       <Picture postId={postId} item={item} fit="contain" />
@@ -28,6 +28,7 @@ function PhotoItem({ postId, item, active, children }) {
         accessible
         label="Photo"
         cachePolicy="none"
+        onError={full.onError}
         // The viewer zooms into this layer, so it keeps every pixel.
         allowDownscaling={false}
       />
@@ -76,5 +77,5 @@ const styles = StyleSheet.create({
     padding: space.sm,
     backgroundColor: colors.accentFill,
   },
-  clip: { alignSelf: 'stretch', borderWidth: 0, backgroundColor: 'transparent' },
+  clip: { ...column, borderWidth: 0, backgroundColor: 'transparent' },
 });

@@ -47,7 +47,7 @@ export function VoicePlayer({ postId, item, active, waveHeight, style }) {
         </AppText>
       </View>
       {status ? (
-        <AppText variant="small" tone={hasFailed(playback) ? 'danger' : 'quiet'}>
+        <AppText variant="small" tone={hasFailed(playback) ? 'text' : 'quiet'}>
           {status}
         </AppText>
       ) : null}
