@@ -14,8 +14,7 @@ import { PersonRow } from '../common/PersonRow.jsx';
 import { SectionLabel } from '../common/SectionLabel.jsx';
 import { FilterInput } from '../common/FilterInput.jsx';
 import { LINKED_DETAIL, LinkToggle } from './LinkToggle.jsx';
-
-const FILTER_FROM = 12;
+import { MANY_PEOPLE, useNotableFirst } from './useNotableFirst.js';
 
 function detailOf({ removing, pending, screenshotAt, extendToFriends }, now) {
   if (removing) return { detail: 'Removing…' };
@@ -68,8 +67,9 @@ const asCard = (people, card) =>
 export function AudienceList({ audience, actions, header, note }) {
   const now = useNow();
   const [typed, setTyped] = useState('');
-  const { recipients, otherScreenshots } = audience;
-  const many = recipients.length >= FILTER_FROM;
+  const { otherScreenshots } = audience;
+  const recipients = useNotableFirst(audience.recipients, (person) => person.extendToFriends);
+  const many = recipients.length >= MANY_PEOPLE;
 
   const rows = useMemo(() => {
     const matches = nameFilter(typed);

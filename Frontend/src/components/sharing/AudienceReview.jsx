@@ -5,6 +5,7 @@ import { space } from '../../utils/theme.js';
 import { Chip } from '../common/Chip.jsx';
 import { Notice } from '../common/Notice.jsx';
 import { ChoiceList } from './ChoiceList.jsx';
+import { useNotableFirst } from './useNotableFirst.js';
 import { audienceSentence } from './words.js';
 
 /** Says who will see the post. With `onPress`, it opens into their names once there are any. */
@@ -21,9 +22,10 @@ export function AudienceSentence({ audience, onPress }) {
   );
 }
 
-/** Everyone who will see the post, by name, with groups expanded. */
+/** Everyone who will see the post, by name, with groups expanded and the links first. */
 export function AudienceReview({ choice, onBack }) {
-  const users = [...choice.audience.values()].map((member) => member.user);
+  const members = useNotableFirst([...choice.audience.values()], ({ linked }) => linked);
+  const users = members.map((member) => member.user);
   return (
     <ChoiceList
       sections={[{ title: 'Will see this', users }]}
