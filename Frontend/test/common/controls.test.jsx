@@ -6,6 +6,7 @@ import { Button } from '../../src/components/common/Button.jsx';
 import { IconButton } from '../../src/components/common/IconButton.jsx';
 import { Input } from '../../src/components/common/Input.jsx';
 import { ListRow } from '../../src/components/common/ListRow.jsx';
+import { Notice } from '../../src/components/common/Notice.jsx';
 import { QueryState } from '../../src/components/common/QueryState.jsx';
 import { useField } from '../../src/hooks/useField.js';
 
@@ -74,6 +75,11 @@ test.each(['مرحبا Sam', '🌙 12 שלום'])('"%s" lies to the right', (tex
 test.each(['Sam مرحبا', '你好 שלום', '12:30'])('"%s" does not', (text) => {
   render(<AppText>{text}</AppText>);
   expect(screen.getByText(text)).not.toHaveStyle({ textAlign: 'right' });
+});
+
+test('a sentence that starts with a right-to-left name still runs left to right', () => {
+  render(<Notice text="ليلى will see this." />);
+  expect(screen.getByText('\u200Eليلى will see this.')).not.toHaveStyle({ textAlign: 'right' });
 });
 
 test('a query shows a spinner, then its error, and keeps data through a later error', () => {

@@ -75,6 +75,7 @@ export function TextTool({ id, item, typing, locked }) {
         {length ? (
           <Tag
             overlay
+            style={styles.count}
             tone={isOver ? 'danger' : 'quiet'}
             label={`${grouped(length)} / ${grouped(LIMITS.postText)}${isOver ? ' · too long to save' : ''}`}
           />
@@ -109,10 +110,14 @@ const styles = StyleSheet.create({
   },
   foot: {
     position: 'absolute',
+    left: space.sm,
     right: space.sm,
     bottom: space.sm,
     flexDirection: 'row',
     alignItems: 'center',
+    justifyContent: 'flex-end',
     gap: space.sm,
+    pointerEvents: 'box-none',
   },
+  count: { flexShrink: 1 },
 });

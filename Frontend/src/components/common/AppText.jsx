@@ -5,26 +5,37 @@ import { fonts, fontSizes, tones } from '../../utils/theme.js';
 /** Type that is large already grows less, so that a single word still fits a narrow phone. */
 const MAX_GROWTH = { hero: 1.2, display: 1.3, title: 1.5 };
 
+const LEFT_TO_RIGHT_MARK = '\u200E';
+
 /**
  * variant: hero 42, display 34, title 26, subtitle 20 (serif); heading 17, strong 15 (bold);
  *   body 15, small 13, tiny 11; label 11 (bold).
  * tone: a key of `tones`. align: left, center or right; without it, text lies the way it reads.
+ * sentence: the app's own words, which run left to right even if they start with an Arabic name.
  */
-export function AppText({ variant = 'body', tone = 'text', align, style, children, ...rest }) {
-  const flipped = typeof children === 'string' && isRightToLeft(children);
+export function AppText({
+  variant = 'body',
+  tone = 'text',
+  align,
+  sentence = false,
+  style,
+  children,
+  ...rest
+}) {
+  const startsOnRight = typeof children === 'string' && isRightToLeft(children);
   return (
     <Text
       maxFontSizeMultiplier={MAX_GROWTH[variant]}
       style={[
         styles[variant],
         { color: tones[tone].ink },
-        flipped && styles.flipped,
+        startsOnRight && !sentence && styles.flipped,
         align && { textAlign: align },
         style,
       ]}
       {...rest}
     >
-      {children}
+      {startsOnRight && sentence ? LEFT_TO_RIGHT_MARK + children : children}
     </Text>
   );
 }

@@ -33,7 +33,7 @@ export function Dialog({ title, body, actions, action, cancel = 'Cancel', danger
       }
     >
       {body ? (
-        <AppText tone="quiet" align="left">
+        <AppText sentence tone="quiet">
           {body}
         </AppText>
       ) : null}

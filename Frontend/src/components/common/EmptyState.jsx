@@ -10,11 +10,11 @@ export function EmptyState({ icon, title, body, action, style, children }) {
     <View style={[styles.whole, style]}>
       {icon ? <Disc icon={icon} size={64} /> : null}
       <View style={styles.words}>
-        <AppText role="heading" variant="subtitle" align="center">
+        <AppText sentence role="heading" variant="subtitle" align="center">
           {title}
         </AppText>
         {body ? (
-          <AppText tone="quiet" align="center">
+          <AppText sentence tone="quiet" align="center">
             {body}
           </AppText>
         ) : null}

@@ -2,6 +2,7 @@ import { NavigationContext } from '@react-navigation/native';
 import ArrowLeft from 'lucide-react-native/icons/arrow-left';
 import { useContext } from 'react';
 import { StyleSheet, View } from 'react-native';
+import { useNarrow } from '../../hooks/useCramped.js';
 import { leave } from '../../utils/moves.js';
 import { colors, column, fonts, sizes, space } from '../../utils/theme.js';
 import { AppText } from './AppText.jsx';
@@ -17,13 +18,14 @@ export function Header({ title, large = false, back = false, left, right, childr
   const goBack = back === true ? () => leave(navigation) : back;
   const start = back ? <IconButton icon={ArrowLeft} label="Back" onPress={goBack} /> : left;
   const centred = !large && !children;
+  // Equal sides centre the title on the screen. With no room for them, the controls come first.
+  const narrow = useNarrow();
+  const side = [styles.side, centred && styles.place, centred && !narrow && styles.fill];
 
   return (
     <View style={styles.bar}>
       <View style={styles.row}>
-        {start || centred ? (
-          <View style={[styles.side, centred && styles.balanced]}>{start}</View>
-        ) : null}
+        {start || centred ? <View style={side}>{start}</View> : null}
         {children ? <View style={styles.fill}>{children}</View> : null}
         {title && !children ? (
           <AppText
@@ -32,12 +34,12 @@ export function Header({ title, large = false, back = false, left, right, childr
             tone={large ? 'accent' : 'text'}
             numberOfLines={1}
             maxFontSizeMultiplier={1.4}
-            style={large ? styles.large : styles.title}
+            style={large ? styles.large : [styles.title, narrow && styles.fill]}
           >
             {title}
           </AppText>
         ) : null}
-        <View style={[styles.side, styles.end, centred && styles.balanced]}>{right}</View>
+        <View style={[side, styles.end]}>{right}</View>
       </View>
     </View>
   );
@@ -55,8 +57,8 @@ const styles = StyleSheet.create({
   },
   side: { flexDirection: 'row', alignItems: 'center', gap: space.xs },
   end: { justifyContent: 'flex-end' },
-  balanced: { flex: 1, minWidth: sizes.target },
+  place: { minWidth: sizes.target },
   fill: { flex: 1 },
-  title: { flexShrink: 1 },
+  title: { flexShrink: 1, textAlign: 'center' },
   large: { flex: 1, paddingLeft: 2, fontFamily: fonts.serifItalic },
 });

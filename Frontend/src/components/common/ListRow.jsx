@@ -7,7 +7,8 @@ import { Tappable } from './Tappable.jsx';
 
 /**
  * One row of a list or a menu. It has no side padding.
- * title, detail (in detailTone): its two lines; `lines` shortens each to that many.
+ * title, detail (in detailTone): its two lines; `lines` shortens each to that many,
+ * or `detailLines` the second. growth: the most that they follow the system's font size.
  * icon: a Lucide icon; or left: any element. value: quiet words at the end. chevron. danger.
  * onPress makes it a control, named `label` or else the title; with `checked`, a checkbox.
  * right: other controls. They stand beside the row's own, never inside it.
@@ -17,6 +18,8 @@ export function ListRow({
   detail,
   detailTone = 'quiet',
   lines,
+  detailLines = lines,
+  growth,
   icon: Icon,
   left,
   value,
@@ -38,11 +41,18 @@ export function ListRow({
           tone={danger ? 'danger' : 'text'}
           align="left"
           numberOfLines={lines}
+          maxFontSizeMultiplier={growth}
         >
           {title}
         </AppText>
         {detail ? (
-          <AppText variant="small" tone={detailTone} align="left" numberOfLines={lines}>
+          <AppText
+            variant="small"
+            tone={detailTone}
+            align="left"
+            numberOfLines={detailLines}
+            maxFontSizeMultiplier={growth}
+          >
             {detail}
           </AppText>
         ) : null}

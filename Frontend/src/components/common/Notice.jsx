@@ -6,16 +6,17 @@ import { Tappable } from './Tappable.jsx';
 
 /**
  * A tinted line that explains or warns. text, icon, tone (accent unless given).
+ * growth: the most that its text follows the system's font size.
  * onPress makes it one control with a chevron; otherwise children, such as a button, go beneath.
  */
-export function Notice({ text, icon: Icon, tone = 'accent', style, children, ...rest }) {
+export function Notice({ text, icon: Icon, tone = 'accent', growth, style, children, ...rest }) {
   const { ink, fill, line } = tones[tone];
   const look = [styles.notice, { backgroundColor: fill, borderColor: line }, style];
   const content = (
     <>
       {Icon ? <Icon size={18} color={ink} /> : null}
       <View style={styles.words}>
-        <AppText variant="small" align="left">
+        <AppText sentence variant="small" maxFontSizeMultiplier={growth}>
           {text}
         </AppText>
         {children}

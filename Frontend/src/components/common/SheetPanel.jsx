@@ -7,8 +7,11 @@ import { colors, column, motion, radius, space } from '../../utils/theme.js';
 import { AppText } from './AppText.jsx';
 import { Tappable } from './Tappable.jsx';
 import { useDragToClose } from './useDragToClose.js';
+import { useSingleTap } from './useSingleTap.js';
 
 const RISE = 160;
+/** A title that holds a long name is set smaller, so that the name is neither broken nor cut. */
+const LONG_TITLE = 36;
 
 /**
  * A sheet's backdrop and panel, filling its parent. Use it directly as a route with
@@ -28,7 +31,8 @@ export function SheetPanel({
   ...rest
 }) {
   const insets = useSafeAreaInsets();
-  const { shown, arrived } = usePresence(leaving, onGone);
+  const shown = usePresence(leaving, onGone);
+  const tapOutside = useSingleTap(onClose);
   const { drag, handlers } = useDragToClose(onClose);
   const rise = shown.interpolate({ inputRange: [0, 1], outputRange: [RISE, 0] });
 
@@ -43,7 +47,7 @@ export function SheetPanel({
       {...rest}
     >
       <Animated.View style={[styles.stage, { opacity: shown, paddingTop: insets.top }]}>
-        <Pressable aria-hidden tabIndex={-1} onPress={onClose} style={styles.backdrop} />
+        <Pressable aria-hidden tabIndex={-1} onPress={tapOutside} style={styles.backdrop} />
         {/* A screen reader taps a control's middle, and the backdrop's lies under the panel. */}
         <Tappable label="Close" onPress={onClose} style={styles.above} />
         <Animated.View
@@ -58,7 +62,14 @@ export function SheetPanel({
             <View style={styles.top} {...handlers}>
               <View style={styles.handle} />
               {title ? (
-                <AppText role="heading" variant="title" numberOfLines={4} selectable={false}>
+                <AppText
+                  sentence
+                  role="heading"
+                  variant={title.length > LONG_TITLE ? 'subtitle' : 'title'}
+                  maxFontSizeMultiplier={1.4}
+                  numberOfLines={5}
+                  selectable={false}
+                >
                   {title}
                 </AppText>
               ) : null}
@@ -77,8 +88,6 @@ export function SheetPanel({
             {footer ? <View style={[styles.content, styles.footer]}>{footer}</View> : null}
           </Animated.View>
         </Animated.View>
-        {/* The second half of a double tap must not answer a sheet that is still rising. */}
-        {arrived ? null : <View collapsable={false} style={StyleSheet.absoluteFill} />}
       </Animated.View>
     </KeyboardAvoidingView>
   );
@@ -88,8 +97,7 @@ export function SheetPanel({
 function usePresence(leaving, onGone) {
   const still = useReducedMotion();
   const [shown] = useState(() => new Animated.Value(still ? 1 : 0));
-  const [arrived, setArrived] = useState(still);
-  const settle = useEffectEvent(() => (leaving ? onGone?.() : setArrived(true)));
+  const settle = useEffectEvent(() => leaving && onGone?.());
   useEffect(() => {
     const duration = leaving ? motion.quick : motion.slide;
     const animation = Animated.timing(shown, {
@@ -101,7 +109,7 @@ function usePresence(leaving, onGone) {
     animation.start(({ finished }) => finished && settle());
     return () => animation.stop();
   }, [leaving, shown, still]);
-  return { shown, arrived };
+  return shown;
 }
 
 const styles = StyleSheet.create({

@@ -19,7 +19,7 @@ export function Toast({ toast: { text, tone } }) {
     <View style={[styles.lane, { top: insets.top + UNDER_HEADER }]}>
       <Animated.View role="status" entering={FadeIn.duration(motion.quick)} style={styles.toast}>
         <Icon size={20} color={tones[tone].ink} style={styles.icon} />
-        <AppText align="left" style={styles.words}>
+        <AppText sentence style={styles.words}>
           {text}
         </AppText>
       </Animated.View>

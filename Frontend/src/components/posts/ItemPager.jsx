@@ -25,6 +25,8 @@ export function ItemPager({ items, ratio, firstIndex = 0, renderItem }) {
   }
 
   function follow({ nativeEvent }) {
+    // While the frame changes size, its offset is in pages of another width.
+    if (Math.abs(nativeEvent.layoutMeasurement.width - width) > 1) return;
     const nearest = Math.round(nativeEvent.contentOffset.x / width);
     if (items[nearest]) setIndex(nearest);
   }

@@ -1,7 +1,7 @@
 import { useState } from 'react';
 import { ScrollView, StyleSheet, Text, useWindowDimensions, View } from 'react-native';
 import { isRightToLeft } from '../../utils/direction.js';
-import { fonts, space, textColors } from '../../utils/theme.js';
+import { column, fonts, space, textColors } from '../../utils/theme.js';
 import { ColorWash } from '../capture/ColorWash.jsx';
 
 /** Font sizes for a line or two, a paragraph, and a page. */
@@ -30,6 +30,7 @@ export function wordsStyle(text, bgColor, size = 'page') {
   const side = isRightToLeft(text) ? 'right' : 'left';
   return {
     fontFamily: fonts.serif,
+    fontVariant: ['lining-nums'],
     fontSize,
     lineHeight: Math.round(fontSize * LINE_HEIGHT[step]),
     color: textColors[knownColor(bgColor)].ink,
@@ -55,7 +56,7 @@ export function TextPanel({ text, bgColor, size = 'page', overflow = 'grow', max
     <Text
       numberOfLines={overflow === 'clip' && height ? linesThatFit : maxLines}
       maxFontSizeMultiplier={wordsGrowth(text)}
-      style={look}
+      style={[look, column]}
     >
       {text}
     </Text>

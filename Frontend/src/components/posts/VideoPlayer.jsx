@@ -3,7 +3,7 @@ import { useVideoPlayer, VideoView } from 'expo-video';
 import { StyleSheet, View } from 'react-native';
 import { usePlayback } from '../../hooks/usePlayback.js';
 import { usePlayerSync } from '../../hooks/usePlayerSync.js';
-import { colors, radius, space } from '../../utils/theme.js';
+import { colors, column, radius, space } from '../../utils/theme.js';
 import { clock } from '../../utils/time.js';
 import { AppText } from '../common/AppText.jsx';
 import { MediaNote } from './MediaNote.jsx';
@@ -55,17 +55,19 @@ export function VideoPlayer({ postId, item, active, children }) {
       </View>
       {children}
       <MediaNote source={playback} />
-      <View style={styles.controls}>
-        <PlayButton playback={playback} noun="video" />
-        <Scrubber label="Video position" playback={playback}>
-          <View style={styles.rail}>
-            <View style={[styles.played, { width: `${playback.played * 100}%` }]} />
-            <View style={styles.knob} />
-          </View>
-        </Scrubber>
-        <AppText variant="small" maxFontSizeMultiplier={1.3} style={styles.time}>
-          {clock(playback.position)} / {clock(playback.duration)}
-        </AppText>
+      <View style={styles.foot}>
+        <View style={styles.controls}>
+          <PlayButton playback={playback} noun="video" />
+          <Scrubber label="Video position" playback={playback}>
+            <View style={styles.rail}>
+              <View style={[styles.played, { width: `${playback.played * 100}%` }]} />
+              <View style={styles.knob} />
+            </View>
+          </Scrubber>
+          <AppText variant="small" maxFontSizeMultiplier={1.3} style={styles.time}>
+            {clock(playback.position)} / {clock(playback.duration)}
+          </AppText>
+        </View>
       </View>
     </View>
   );
@@ -74,11 +76,11 @@ export function VideoPlayer({ postId, item, active, children }) {
 const styles = StyleSheet.create({
   stage: { ...StyleSheet.absoluteFill, justifyContent: 'flex-end' },
   film: { width: '100%', height: '100%' },
+  foot: { ...column, padding: space.sm },
   controls: {
     flexDirection: 'row',
     alignItems: 'center',
     gap: space.md,
-    margin: space.sm,
     padding: space.xs,
     paddingRight: space.md,
     borderRadius: radius.full,

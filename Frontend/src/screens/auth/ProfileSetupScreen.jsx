@@ -21,6 +21,7 @@ const isTaken = (error) => error?.status === 409;
 export function ProfileSetupScreen() {
   const username = useField(readUsername);
   const displayName = useField(readDisplayName);
+  const usernameInput = useRef(null);
   const displayNameInput = useRef(null);
   const [avatar, setAvatar] = useState(null);
   const [createProfile, { isLoading, error: failure }] = useCreateProfileMutation();
@@ -30,9 +31,14 @@ export function ProfileSetupScreen() {
 
   async function save() {
     const names = { username: username.check(), displayName: displayName.check() };
-    if (!names.username || !names.displayName || isLoading) return;
+    // Focus scrolls a refused field into view, which on a small phone may be far from the button.
+    if (!names.username) return usernameInput.current.focus();
+    if (!names.displayName) return displayNameInput.current.focus();
+    if (isLoading) return;
     const { error } = await createProfile({ ...names, ...(avatar && { avatar }) });
-    if (isTaken(error)) username.setError(error.message);
+    if (!isTaken(error)) return;
+    username.setError(error.message);
+    usernameInput.current?.focus();
   }
 
   return (
@@ -52,6 +58,7 @@ export function ProfileSetupScreen() {
       <AvatarPicker user={{ displayName: displayName.value }} value={avatar} onChange={setAvatar} />
       <Input
         {...username.input}
+        ref={usernameInput}
         label="Username"
         icon={AtSign}
         hint={`${LIMITS.usernameMin} to ${LIMITS.usernameMax} characters: a–z, 0–9 and underscore.`}

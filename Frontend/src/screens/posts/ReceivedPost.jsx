@@ -6,6 +6,7 @@ import Scan from 'lucide-react-native/icons/scan';
 import { StyleSheet } from 'react-native';
 import { Button } from '../../components/common/Button.jsx';
 import { Header } from '../../components/common/Header.jsx';
+import { IconButton } from '../../components/common/IconButton.jsx';
 import { Notice } from '../../components/common/Notice.jsx';
 import { OfflineBanner } from '../../components/common/OfflineBanner.jsx';
 import { Screen } from '../../components/common/Screen.jsx';
@@ -13,9 +14,11 @@ import { PostByline } from '../../components/posts/PostByline.jsx';
 import { PostStage } from '../../components/posts/PostStage.jsx';
 import { PersonMenuButton } from '../../components/profile/PersonMenuButton.jsx';
 import { useDevices } from '../../context/DevicesContext.js';
+import { useNarrow } from '../../hooks/useCramped.js';
 import { useRelation } from '../../hooks/useRelation.js';
 import { useScreenshotGuard } from '../../hooks/useScreenshotGuard.js';
 import { useSavePostMutation } from '../../store/slices/posts.js';
+import { sizes } from '../../utils/theme.js';
 
 function SaveButton({ post }) {
   const [save] = useSavePostMutation();
@@ -45,18 +48,17 @@ export function ReceivedPost({ post }) {
   const { id: userId, displayName } = post.owner;
   useScreenshotGuard([post]);
 
+  const narrow = useNarrow();
+  const message = {
+    label: 'Message',
+    icon: MessageCircle,
+    onPress: () => navigation.navigate('Chat', { userId }),
+  };
   const footer = (
     <>
       <SaveButton post={post} />
-      {friend && (
-        <Button
-          label="Message"
-          variant="secondary"
-          icon={MessageCircle}
-          onPress={() => navigation.navigate('Chat', { userId })}
-          style={styles.action}
-        />
-      )}
+      {friend && narrow && <IconButton size={sizes.button} {...message} />}
+      {friend && !narrow && <Button variant="secondary" {...message} style={styles.action} />}
     </>
   );
 
@@ -75,7 +77,7 @@ export function ReceivedPost({ post }) {
         post={post}
         fullDate
         chevron
-        lines={3}
+        lines={6}
         label={`Profile of ${displayName}`}
         onPress={() => navigation.navigate('Profile', { userId })}
       />
