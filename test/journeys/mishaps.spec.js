@@ -11,18 +11,17 @@ function breakCamera() {
   };
 }
 
-/** Makes the first read of the session fail at the next start. */
-function lockKeychainOnce() {
+/** Makes the database refuse its first opening. */
+function lockDatabaseOnce() {
   let devices;
   Object.defineProperty(globalThis, 'alcoveDevices', {
     get: () => devices,
     set(given) {
       devices = given;
-      const { get } = devices.secrets;
-      devices.secrets.get = async (key) => {
-        if (key !== 'session') return get(key);
-        devices.secrets.get = get;
-        throw new Error('The keychain is locked');
+      const { open } = devices.database;
+      devices.database.open = async () => {
+        devices.database.open = open;
+        throw new Error('The database is locked');
       };
     },
   });
@@ -78,7 +77,7 @@ test('A double tap, a damaged file, a crash and a failed start all end calmly', 
   });
 
   await test.step('a start that fails can be tried again, and the draft has outlived both', async () => {
-    await page.addInitScript(lockKeychainOnce);
+    await page.addInitScript(lockDatabaseOnce);
     await maya.restart();
     await sees('Nothing has been erased.');
     await maya.look('cannot-start');

@@ -42,7 +42,8 @@ export function Dialog({ title, body, actions, action, cancel = 'Cancel', danger
           {actions.map((choice) => (
             <ListRow
               key={choice.label}
-              title={choice.label}
+              title={choice.title ?? choice.label}
+              label={choice.label}
               detail={choice.detail}
               icon={choice.icon}
               danger={choice.danger}

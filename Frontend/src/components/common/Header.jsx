@@ -32,7 +32,7 @@ export function Header({ title, large = false, back = false, left, right, childr
             role="heading"
             variant={large ? 'title' : 'heading'}
             tone={large ? 'accent' : 'text'}
-            numberOfLines={1}
+            numberOfLines={narrow ? 2 : 1}
             maxFontSizeMultiplier={1.4}
             style={large ? styles.large : [styles.title, narrow && styles.fill]}
           >
