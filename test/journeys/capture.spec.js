@@ -103,6 +103,7 @@ test('A draft outlasts a kill, and every way of cutting a recording short', asyn
   await addText(maya, 'Half a thought', 'Mint');
   await addVoice(maya);
   await chooseTool(maya, 'Photo');
+  await expect(button(page, 'Take photo')).toBeEnabled();
   await button(page, 'Use the front camera').click();
   await expect(button(page, 'Take photo')).toBeEnabled();
 

@@ -51,7 +51,8 @@ export function BrowserViewfinder({ ref, onReady, ...props }) {
 
   return (
     <div style={{ display: 'contents' }} onCanPlayThroughCapture={handleFrames}>
-      <Viewfinder ref={viewfinder} {...props} />
+      {/* A computer with one camera would keep its stream on a flip, and give no first frame. */}
+      <Viewfinder key={props.facing} ref={viewfinder} {...props} />
     </div>
   );
 }
