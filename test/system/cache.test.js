@@ -69,9 +69,11 @@ describe('the media cache', { concurrency: 3 }, () => {
 
   it('loads previews while more full files than it has lanes are stuck', async () => {
     const [maya, jonas] = await twoFriends();
+    // All are shared first, because a download that is held for 15 s is asked for again.
+    const posts = [];
+    while (posts.length < 5) posts.push(await maya.publish(samples.video(), [jonas]));
     const stuck = [];
-    while (stuck.length < 5) {
-      const post = await maya.publish(samples.video(), [jonas]);
+    for (const post of posts) {
       const { reached, release } = jonas.line.holdNextReply(DOWNLOAD);
       stuck.push({ post, release, opening: openFile(jonas, post) });
       await reached;
