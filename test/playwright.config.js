@@ -8,10 +8,11 @@ export default defineConfig({
   testDir: 'journeys',
   outputDir: `../test-results/${process.env.JOURNEY_RUN}`,
   globalSetup: './journeys/support/serveApp.js',
-  // Nothing here needs Babel, which would otherwise compile the whole server for each worker.
-  build: { external: ['**/*.js'] },
+  // The server and the app's services run as they are, with no pass through Babel.
+  build: { external: ['**/{Backend,Common,Frontend}/**'] },
   fullyParallel: true,
-  workers: 2,
+  // One more than two cores, because a journey spends a part of its time waiting.
+  workers: 3,
   retries: 0,
   forbidOnly: Boolean(process.env.CI),
   timeout: 120_000,

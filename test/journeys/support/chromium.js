@@ -31,7 +31,7 @@ function findChromium({ CHROMIUM_PATH, PATH = '' } = process.env) {
 export const launchOptions = {
   executablePath: findChromium(),
   args: [
-    '--use-fake-device-for-media-stream',
+    '--use-fake-device-for-media-stream=fps=10',
     '--disable-gpu',
     '--disable-quic',
     `--disable-features=${DISABLED_FEATURES}`,

@@ -7,21 +7,26 @@ export { samplePath, samples } from '../../../dev/samples/index.js';
 export { befriend } from '../../support/world.js';
 
 export const test = base.extend({
-  /** Options of `startWorld`. A file that sets them with `test.use` gets a server of its own. */
-  serverOptions: [{}, { scope: 'worker', option: true }],
+  /**
+   * Options of `startWorld`. A journey that has them from `test.use` gets a server of its own.
+   * As a worker's option, each different value would start a new worker and browser.
+   */
+  serverOptions: [null, { option: true }],
 
-  server: [
-    async ({ serverOptions }, use) => {
-      const world = await startWorld(serverOptions);
+  sharedWorld: [
+    // eslint-disable-next-line no-empty-pattern -- Playwright reads a fixture's needs from it.
+    async ({}, use) => {
+      const world = await startWorld();
       await use(world);
       await world.close();
     },
     { scope: 'worker' },
   ],
 
-  async world({ server }, use) {
-    await use(server);
-    await server.closePhones();
+  async world({ sharedWorld, serverOptions }, use) {
+    const world = serverOptions ? await startWorld(serverOptions) : sharedWorld;
+    await use(world);
+    await (serverOptions ? world.close() : world.closePhones());
   },
 
   /** `open(who)`: a name for a new member, an existing member, or nothing to stay signed out. */
