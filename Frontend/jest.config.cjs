@@ -11,6 +11,12 @@ const ES_MODULES = [
   'yocto-queue',
 ].join('|');
 
+// Files that jest-expo would compile for each platform, though they are plain CommonJS already.
+const COMPILED = [
+  '/node_modules/react-native-[^/]+/lib/commonjs/.*\\.js$',
+  '/Renderer/implementations/',
+];
+
 function project(platform) {
   const { watchPlugins, ...preset } = require(`jest-expo/${platform}/jest-preset`);
   const [, babelOptions] = preset.transform['\\.[jt]sx?$'];
@@ -26,9 +32,12 @@ function project(platform) {
     resolver: '<rootDir>/test/support/resolver.cjs',
     setupFilesAfterEnv: ['<rootDir>/test/support/setup.js'],
     transform: { ...preset.transform, '\\.[jt]sx?$': babel, '\\.mjs$': babel },
-    transformIgnorePatterns: preset.transformIgnorePatterns.map((pattern) =>
-      pattern.replace('(?!(', `(?!(${ES_MODULES}|`),
-    ),
+    transformIgnorePatterns: [
+      ...preset.transformIgnorePatterns.map((pattern) =>
+        pattern.replace('(?!(', `(?!(${ES_MODULES}|`),
+      ),
+      ...COMPILED,
+    ],
   };
 }
 
