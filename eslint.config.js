@@ -74,14 +74,25 @@ const IMPORT_DIRECTIONS = [
 
 // Node and Chromium have all of these, so no test would notice that a phone does not.
 const message = 'React Native or Hermes lacks this.';
-const MISSING_GLOBALS = ['Buffer', 'crypto', 'document', 'localStorage', 'location', 'window'];
+const MISSING_GLOBALS = [
+  'Buffer',
+  'FinalizationRegistry',
+  'Iterator',
+  'crypto',
+  'document',
+  'localStorage',
+  'location',
+  'window',
+];
 const MISSING_PROPERTIES = [
-  { object: 'AbortSignal', property: 'any' },
-  { object: 'AbortSignal', property: 'timeout' },
+  { object: 'Array', property: 'fromAsync' },
+  { object: 'Intl', property: 'ListFormat' },
+  { object: 'Intl', property: 'PluralRules' },
+  { object: 'Intl', property: 'RelativeTimeFormat' },
   { object: 'Intl', property: 'Segmenter' },
   { object: 'Map', property: 'groupBy' },
   { object: 'Object', property: 'groupBy' },
-  { object: 'Promise', property: 'withResolvers' },
+  { object: 'AbortSignal', property: 'abort' },
   { property: 'throwIfAborted' },
   { property: 'toSorted' },
 ];
