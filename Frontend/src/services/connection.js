@@ -12,7 +12,10 @@ const backoff = (attempt) =>
 /** The account's one socket, tied to the foreground and the network. It decides what "online" is. */
 export function createConnection(account, token) {
   const moments = new EventEmitter();
-  const socket = io(account.apiUrl, {
+  // Socket.IO would take a path in the address for a namespace.
+  const { origin, pathname } = new URL(`${account.apiUrl}/socket.io`);
+  const socket = io(origin, {
+    path: pathname,
     auth: { token },
     transports: ['websocket'],
     forceNew: true,
