@@ -9,6 +9,7 @@ import { Card } from '../common/Card.jsx';
 import { EmptyState } from '../common/EmptyState.jsx';
 import { List } from '../common/List.jsx';
 import { Notice } from '../common/Notice.jsx';
+import { OfflineBanner } from '../common/OfflineBanner.jsx';
 import { QueryState } from '../common/QueryState.jsx';
 import { Spinner } from '../common/Spinner.jsx';
 import { useWall } from './useWall.js';
@@ -37,7 +38,7 @@ function Count({ total }) {
 function NextPage({ error, onRetry }) {
   if (!error) return <Spinner label="Loading more founders" />;
   return (
-    <Notice tone="caution" icon={CircleAlert} text={error.message} style={styles.failure}>
+    <Notice tone="caution" icon={CircleAlert} text={error.message} style={styles.notice}>
       <Button small variant="secondary" label="Try again" onPress={onRetry} />
     </Notice>
   );
@@ -62,7 +63,15 @@ export function Wall({ after, myNumber }) {
         )}
         onEndReached={wantMore}
         onEndReachedThreshold={SCREENS_AHEAD}
-        ListHeaderComponent={<Count total={total} />}
+        ListHeaderComponent={
+          <>
+            <OfflineBanner
+              text="You’re offline. The Wall may be out of date."
+              style={styles.notice}
+            />
+            <Count total={total} />
+          </>
+        }
         ListEmptyComponent={
           <EmptyState
             icon={Star}
@@ -80,5 +89,5 @@ export function Wall({ after, myNumber }) {
 const styles = StyleSheet.create({
   content: { paddingHorizontal: space.md, paddingBottom: space.xl },
   count: { gap: space.sm, marginVertical: space.md },
-  failure: { marginTop: space.md },
+  notice: { marginTop: space.md },
 });

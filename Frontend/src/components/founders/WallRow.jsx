@@ -1,7 +1,7 @@
 import { memo } from 'react';
 import { StyleSheet, View } from 'react-native';
 import { grouped } from '../../utils/numbers.js';
-import { colors } from '../../utils/theme.js';
+import { colors, space } from '../../utils/theme.js';
 import { AppText } from '../common/AppText.jsx';
 import { Avatar } from '../common/Avatar.jsx';
 import { cardSlice } from '../common/cardSlice.js';
@@ -24,6 +24,7 @@ export const WallRow = memo(function WallRow({ founder, isMine, isFirst, isLast 
         <AppText
           variant="strong"
           tone="founder"
+          maxFontSizeMultiplier={1.3}
           style={{ minWidth: Math.max(3, number.length) * DIGIT_WIDTH }}
         >
           {number}
@@ -31,14 +32,22 @@ export const WallRow = memo(function WallRow({ founder, isMine, isFirst, isLast 
         {displayName ? (
           <>
             <Avatar user={{ ...founder, isFounder: true }} />
-            <AppText variant="strong" align="left" numberOfLines={1} style={styles.name}>
-              {displayName}
-            </AppText>
+            <View style={styles.name}>
+              <AppText
+                variant="strong"
+                align="left"
+                numberOfLines={2}
+                maxFontSizeMultiplier={1.6}
+                style={styles.words}
+              >
+                {displayName}
+              </AppText>
+              {isMine ? <Tag label="You" tone="founder" /> : null}
+            </View>
           </>
         ) : (
           <View style={styles.rule} />
         )}
-        {isMine ? <Tag label="You" tone="founder" /> : null}
       </View>
     </View>
   );
@@ -46,6 +55,15 @@ export const WallRow = memo(function WallRow({ founder, isMine, isFirst, isLast 
 
 const styles = StyleSheet.create({
   row: { minHeight: 56, flexDirection: 'row', alignItems: 'center', gap: 12 },
-  name: { flex: 1 },
-  rule: { flex: 1, height: 1, backgroundColor: colors.hairline },
+  name: {
+    flex: 1,
+    flexDirection: 'row',
+    flexWrap: 'wrap',
+    alignItems: 'center',
+    justifyContent: 'space-between',
+    gap: space.xs,
+    paddingVertical: space.xs,
+  },
+  words: { flexShrink: 1 },
+  rule: { flex: 1, height: 1, backgroundColor: colors.line },
 });

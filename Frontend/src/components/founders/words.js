@@ -28,7 +28,7 @@ export function headline({ isFounder, founderNumber }, { open, subscription }) {
   }
   return {
     lead: 'Be one of',
-    stress: `the\u00A0first\u00A0${ALL_PLACES}`,
+    stress: `the first\u00A0${ALL_PLACES}`,
     body: 'Founders pay for Alcove, so that sharing stays free for everyone.',
   };
 }

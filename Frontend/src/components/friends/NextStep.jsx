@@ -11,6 +11,7 @@ import { Button } from '../common/Button.jsx';
 import { Chip } from '../common/Chip.jsx';
 import { ListRow } from '../common/ListRow.jsx';
 import { AnswerButtons } from './AnswerButtons.jsx';
+import { WithAction } from './WithAction.jsx';
 
 /** The one main control for a person, by where the two stand: add, answer, cancel, message, unblock. */
 export function NextStep({ user }) {
@@ -30,13 +31,16 @@ export function NextStep({ user }) {
   }
   if (outgoing) {
     return (
-      <ListRow
-        icon={outgoing.pending ? Clock : Check}
-        title={outgoing.pending ? 'Sending…' : 'Request sent'}
-        right={
+      <WithAction
+        action={
           <Chip label="Cancel" aria-label="Cancel request" onPress={() => cancel(outgoing.id)} />
         }
-      />
+      >
+        <ListRow
+          icon={outgoing.pending ? Clock : Check}
+          title={outgoing.pending ? 'Sending…' : 'Request sent'}
+        />
+      </WithAction>
     );
   }
   return (

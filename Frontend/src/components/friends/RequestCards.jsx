@@ -13,6 +13,7 @@ import { Pending } from '../common/Pending.jsx';
 import { PersonRow } from '../common/PersonRow.jsx';
 import { PersonMenuButton } from '../profile/PersonMenuButton.jsx';
 import { AnswerButtons } from './AnswerButtons.jsx';
+import { WithAction } from './WithAction.jsx';
 
 export function IncomingCard({ request, paused }) {
   const navigation = useNavigation();
@@ -43,11 +44,13 @@ export function SentCard({ request: { id, user, createdAt, pending } }) {
   return (
     <Card style={[styles.card, styles.sent]}>
       <Pending pending={pending}>
-        {user ? (
-          <PersonRow user={user} detail={facts.filter(Boolean).join(' · ')} right={cancelChip} />
-        ) : (
-          <ListRow title="By invite link" left={<Disc icon={Link} />} right={cancelChip} />
-        )}
+        <WithAction action={cancelChip}>
+          {user ? (
+            <PersonRow user={user} detail={facts.filter(Boolean).join(' · ')} />
+          ) : (
+            <ListRow title="By invite link" left={<Disc icon={Link} />} />
+          )}
+        </WithAction>
       </Pending>
     </Card>
   );

@@ -8,6 +8,7 @@ import { Chip } from '../common/Chip.jsx';
 import { Disc } from '../common/Disc.jsx';
 import { ListRow } from '../common/ListRow.jsx';
 import { Pending } from '../common/Pending.jsx';
+import { WithAction } from '../friends/WithAction.jsx';
 
 /** The server notes a token's use once an hour at most, so anything finer than days would mislead. */
 function lastUse(time) {
@@ -32,18 +33,16 @@ export function DeviceRow({ device }) {
     if (agreed) await signOut(device);
   }
 
+  const chip = <Chip label="Sign out" aria-label={`Sign out ${name}`} onPress={askToSignOut} />;
   return (
     <Pending pending={pending} label="Signing out…">
-      <ListRow
-        left={cramped ? null : <Disc icon={Smartphone} />}
-        title={name}
-        detail={isCurrent ? `Since ${longDate(signedInAt)}` : lastUse(lastUsedAt)}
-        right={
-          isCurrent || pending ? null : (
-            <Chip label="Sign out" aria-label={`Sign out ${name}`} onPress={askToSignOut} />
-          )
-        }
-      />
+      <WithAction action={isCurrent || pending ? null : chip}>
+        <ListRow
+          left={cramped ? null : <Disc icon={Smartphone} />}
+          title={name}
+          detail={isCurrent ? `Since ${longDate(signedInAt)}` : lastUse(lastUsedAt)}
+        />
+      </WithAction>
     </Pending>
   );
 }

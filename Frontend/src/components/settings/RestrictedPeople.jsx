@@ -15,6 +15,7 @@ import { QueryState } from '../common/QueryState.jsx';
 import { Screen } from '../common/Screen.jsx';
 import { PeopleList } from '../friends/PeopleList.jsx';
 import { WaitingChanges } from '../friends/WaitingChanges.jsx';
+import { WithAction } from '../friends/WithAction.jsx';
 
 const idOf = ({ user }) => user.id;
 
@@ -51,7 +52,9 @@ function Entry({ user, pending, undo: { label, action } }) {
   return (
     <Card style={styles.entry}>
       <Pending pending={pending}>
-        <PersonRow user={user} right={button} />
+        <WithAction action={button}>
+          <PersonRow user={user} />
+        </WithAction>
       </Pending>
     </Card>
   );

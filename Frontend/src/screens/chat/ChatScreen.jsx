@@ -72,7 +72,7 @@ function Chat({ userId, navigation }) {
           <EmptyState
             icon={MessageCircle}
             title="No messages yet"
-            body={readOnly ? null : `${name} won’t see when you’re typing or what you’ve read.`}
+            body={readOnly ? null : 'They won’t see when you’re typing or what you’ve read.'}
             style={styles.empty}
           />
         )}

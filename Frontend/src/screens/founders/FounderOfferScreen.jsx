@@ -13,6 +13,7 @@ import { OfferHeading } from '../../components/founders/OfferHeading.jsx';
 import { OfferTerms } from '../../components/founders/OfferTerms.jsx';
 import { PurchaseNotice } from '../../components/founders/PurchaseNotice.jsx';
 import { ALL_PLACES } from '../../components/founders/words.js';
+import { useCramped } from '../../hooks/useCramped.js';
 import { useFounderOfferQuery, usePurchaseProgressQuery } from '../../store/slices/founders.js';
 import { selectMe, selectOnline } from '../../store/slices/session.js';
 import { grouped } from '../../utils/numbers.js';
@@ -25,6 +26,7 @@ export function FounderOfferScreen({ navigation }) {
   // The argument only makes it ask again when the connection comes back.
   const query = useFounderOfferQuery(useSelector(selectOnline));
   const { data: progress } = usePurchaseProgressQuery();
+  const cramped = useCramped();
   const header = <Header title={me.isFounder ? 'Your subscription' : 'Founder offer'} back />;
 
   if (!query.data || !progress?.standing) {
@@ -40,13 +42,15 @@ export function FounderOfferScreen({ navigation }) {
   const { standing } = progress;
   const isEligible = me.isFounder || standing.open;
   const mayBuy = me.isFounder ? standing.subscription?.status === 'expired' : standing.open;
-  const actions = <OfferActions price={mayBuy ? price : null} progress={progress} />;
+  const actions = canRestore ? (
+    <OfferActions price={mayBuy ? price : null} progress={progress} />
+  ) : null;
 
   return (
     <Screen
       scroll
       header={header}
-      footer={canRestore ? actions : null}
+      footer={cramped ? null : actions}
       contentStyle={!isEligible && styles.centred}
       footerStyle={styles.footer}
     >
@@ -72,6 +76,7 @@ export function FounderOfferScreen({ navigation }) {
         onPress={() => navigation.navigate('FoundersWall')}
       />
       {isEligible && price ? <OfferTerms price={price} /> : null}
+      {cramped ? actions : null}
     </Screen>
   );
 }
