@@ -7,21 +7,25 @@ import { AppText } from '../common/AppText.jsx';
 import { Avatar } from '../common/Avatar.jsx';
 import { Tag } from '../common/Tag.jsx';
 
+const LONG_NAME = 24;
+
 const founderLabel = (number) => (number ? `Founder #${grouped(number)}` : 'Founder');
 
-/** A person, large: picture, names and founder tag. children: further tags. */
-export function ProfileHeading({ user, children }) {
+/** A person, large: picture, names and founder tag. uri: see Avatar. children: further tags. */
+export function ProfileHeading({ user, uri, children }) {
+  const name = nameOf(user);
   return (
     <View style={styles.heading}>
-      <Avatar user={user} size={84} style={styles.avatar} />
+      <Avatar user={user} uri={uri} size={84} style={styles.avatar} />
       {/* The serif's 0 looks like its o, so a bare username is not set in it. */}
       <AppText
         role="heading"
-        variant="title"
+        variant={name.length > LONG_NAME ? 'subtitle' : 'title'}
+        maxFontSizeMultiplier={1.5}
         align="center"
         style={!user.displayName && styles.plain}
       >
-        {nameOf(user)}
+        {name}
       </AppText>
       {user.displayName ? (
         <AppText variant="small" tone="quiet" align="center" selectable>

@@ -5,8 +5,7 @@ import { PersonRow } from '../common/PersonRow.jsx';
 import { useOwnProfile } from './useOwnProfile.js';
 
 export function AccountCard(row) {
-  const { user, avatar, pending } = useOwnProfile();
-  const uri = avatar ? `data:image/jpeg;base64,${avatar}` : undefined;
+  const { user, uri, pending } = useOwnProfile();
   return (
     <Card accent>
       <Pending pending={pending}>

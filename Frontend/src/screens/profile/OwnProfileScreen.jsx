@@ -4,7 +4,6 @@ import Lock from 'lucide-react-native/icons/lock';
 import Settings from 'lucide-react-native/icons/settings';
 import { useState } from 'react';
 import { StyleSheet, View } from 'react-native';
-import { useSelector } from 'react-redux';
 import { ChipTabs } from '../../components/common/ChipTabs.jsx';
 import { EmptyState } from '../../components/common/EmptyState.jsx';
 import { Header } from '../../components/common/Header.jsx';
@@ -14,7 +13,7 @@ import { Screen } from '../../components/common/Screen.jsx';
 import { FounderLinks } from '../../components/founders/FounderLinks.jsx';
 import { PostGrid } from '../../components/posts/PostGrid.jsx';
 import { ProfileHeading } from '../../components/profile/ProfileHeading.jsx';
-import { selectMe } from '../../store/slices/session.js';
+import { useOwnProfile } from '../../components/settings/useOwnProfile.js';
 import { space } from '../../utils/theme.js';
 
 const TABS = [
@@ -43,7 +42,7 @@ const WHEN_EMPTY = {
 
 /** back: it was opened from one's own name somewhere, and not as the tab. */
 export function OwnProfileScreen({ navigation, back = false }) {
-  const me = useSelector(selectMe);
+  const { user: me, uri } = useOwnProfile();
   const [list, setList] = useState('mine');
   const gear = (
     <IconButton icon={Settings} label="Settings" onPress={() => navigation.navigate('Settings')} />
@@ -56,7 +55,7 @@ export function OwnProfileScreen({ navigation, back = false }) {
         header={
           <View style={styles.top}>
             <OfflineBanner />
-            <ProfileHeading user={me} />
+            <ProfileHeading user={me} uri={uri} />
             <FounderLinks isFounder={me.isFounder} />
             <ChipTabs tabs={TABS} value={list} onChange={setList} />
           </View>
