@@ -1,7 +1,7 @@
-import { useNavigation } from '@react-navigation/native';
+import { useNavigation, useScrollToTop } from '@react-navigation/native';
 import MessageCircle from 'lucide-react-native/icons/message-circle';
 import UserGroup from 'lucide-react-native/icons/user-group';
-import { useCallback } from 'react';
+import { useCallback, useRef } from 'react';
 import { EmptyState } from '../common/EmptyState.jsx';
 import { IconButton } from '../common/IconButton.jsx';
 import { Pending } from '../common/Pending.jsx';
@@ -11,6 +11,8 @@ import { FriendList } from './FriendList.jsx';
 
 export function FriendsTab({ people: { friends }, header }) {
   const navigation = useNavigation();
+  const list = useRef(null);
+  useScrollToTop(list);
 
   const renderItem = useCallback(
     ({ item: { user, pending } }) => (
@@ -34,6 +36,7 @@ export function FriendsTab({ people: { friends }, header }) {
 
   return (
     <FriendList
+      ref={list}
       friends={friends}
       title={friendCount(friends.length)}
       header={header}

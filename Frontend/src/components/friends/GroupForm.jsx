@@ -1,6 +1,6 @@
 import { LIMITS } from '@alcove/common/limits.js';
 import Trash from 'lucide-react-native/icons/trash';
-import { useCallback, useRef } from 'react';
+import { useCallback, useMemo, useRef, useState } from 'react';
 import { StyleSheet } from 'react-native';
 import { useDialogs } from '../../context/DialogsContext.js';
 import { useDiscardGuard } from '../../hooks/useDiscardGuard.js';
@@ -33,6 +33,14 @@ export function GroupForm({ group }) {
   const { members, tick, ...draft } = useGroupDraft(group);
   const list = useRef(null);
   const finish = useDiscardGuard(draft.edited);
+
+  // The group's own people lead, as it stood on opening: a row must not move when it is ticked.
+  const [leading] = useState(members);
+  const friends = useMemo(() => {
+    const all = people.data?.friends ?? [];
+    const leads = ({ user }) => leading.has(user.id);
+    return [...all.filter(leads), ...all.filter((friend) => !leads(friend))];
+  }, [people.data, leading]);
 
   async function save() {
     if (await draft.save()) finish();
@@ -73,7 +81,7 @@ export function GroupForm({ group }) {
       <QueryState query={people}>
         <FriendList
           ref={list}
-          friends={people.data?.friends}
+          friends={friends}
           title={`${friendCount(members.size)} in this group`}
           renderItem={renderItem}
           header={

@@ -1,18 +1,15 @@
 import { StyleSheet } from 'react-native';
-import { useSelector } from 'react-redux';
 import { Chip } from '../../components/common/Chip.jsx';
 import { ChipTabs } from '../../components/common/ChipTabs.jsx';
 import { Header } from '../../components/common/Header.jsx';
 import { OfflineBanner } from '../../components/common/OfflineBanner.jsx';
 import { QueryState } from '../../components/common/QueryState.jsx';
 import { Screen } from '../../components/common/Screen.jsx';
-import { Spinner } from '../../components/common/Spinner.jsx';
 import { AddTab } from '../../components/friends/AddTab.jsx';
 import { FriendsTab } from '../../components/friends/FriendsTab.jsx';
 import { RequestsTab } from '../../components/friends/RequestsTab.jsx';
 import { WaitingChanges } from '../../components/friends/WaitingChanges.jsx';
 import { usePeopleQuery, useWaitingPeopleChangesQuery } from '../../store/slices/people.js';
-import { selectOnline } from '../../store/slices/session.js';
 import { space } from '../../utils/theme.js';
 
 const PANELS = { friends: FriendsTab, requests: RequestsTab, add: AddTab };
@@ -22,7 +19,6 @@ export function FriendsScreen({ navigation, route }) {
   const tab = route.params?.tab ?? 'friends';
   const query = usePeopleQuery();
   const { data: waiting } = useWaitingPeopleChangesQuery();
-  const online = useSelector(selectOnline);
   const Panel = PANELS[tab];
 
   const groups = <Chip label="Groups" onPress={() => navigation.navigate('Groups')} />;
@@ -46,13 +42,7 @@ export function FriendsScreen({ navigation, route }) {
         style={styles.tabs}
       />
       <QueryState query={query}>
-        {(people) =>
-          people.settled || !online || tab === 'add' ? (
-            <Panel people={people} header={notices} />
-          ) : (
-            <Spinner />
-          )
-        }
+        {(people) => <Panel people={people} header={notices} />}
       </QueryState>
     </Screen>
   );

@@ -1,6 +1,7 @@
 import { LIMITS } from '@alcove/common/limits.js';
 import Plus from 'lucide-react-native/icons/plus';
 import UserGroup from 'lucide-react-native/icons/user-group';
+import { useMemo } from 'react';
 import { StyleSheet } from 'react-native';
 import { AppText } from '../../components/common/AppText.jsx';
 import { Button } from '../../components/common/Button.jsx';
@@ -22,9 +23,13 @@ import { space } from '../../utils/theme.js';
 
 const AT_LIMIT = `You can have up to ${LIMITS.groupsPerMember} groups. Delete one to make another.`;
 
+const alphabetically = (one, other) => one.name.localeCompare(other.name);
+
 export function GroupsScreen({ navigation }) {
   const query = useGroupsQuery();
   const { data: waiting } = useWaitingGroupChangesQuery();
+  const groups = useMemo(() => [...(query.data ?? [])].sort(alphabetically), [query.data]);
+  const atLimit = groups.length >= LIMITS.groupsPerMember;
   const edit = (groupId) => navigation.navigate('GroupEdit', { groupId });
 
   const renderItem = ({ item: group }) => (
@@ -44,17 +49,11 @@ export function GroupsScreen({ navigation }) {
   return (
     <Screen
       header={<Header back title="Groups" />}
-      footer={
-        query.data?.length >= LIMITS.groupsPerMember ? (
-          <Notice tone="caution" text={AT_LIMIT} />
-        ) : (
-          <Button label="New group" icon={Plus} onPress={() => edit()} />
-        )
-      }
+      footer={atLimit ? null : <Button label="New group" icon={Plus} onPress={() => edit()} />}
     >
       <QueryState query={query}>
         <PeopleList
-          data={query.data}
+          data={groups}
           renderItem={renderItem}
           header={
             <>
@@ -62,6 +61,7 @@ export function GroupsScreen({ navigation }) {
                 Only you can see your groups. Changing one never changes who sees a post you have
                 already shared.
               </AppText>
+              {atLimit ? <Notice tone="info" text={AT_LIMIT} /> : null}
               <OfflineBanner />
               <WaitingChanges changes={waiting} />
             </>
