@@ -51,6 +51,7 @@ export function usePersonActions(user) {
   const action = (verb, icon, write, afterwards) => {
     const { result, ...question } = QUESTIONS[verb](name, { isFriend: Boolean(friend) });
     return {
+      title: verb,
       label: `${verb} ${name}`,
       icon,
       danger: question.danger,

@@ -12,6 +12,7 @@ export function PersonMenuButton({ user, postId, variant }) {
   const { menu } = useDialogs();
   const { actions } = usePersonActions(user);
   const report = {
+    title: postId ? 'Report this post' : 'Report',
     label: postId ? 'Report this post' : `Report ${nameOf(user)}`,
     icon: Flag,
     danger: true,
