@@ -48,6 +48,8 @@ export function FounderOfferScreen({ navigation }) {
 
   return (
     <Screen
+      // With the buttons at the end, a new founder has to be taken back up to their number.
+      key={cramped && me.isFounder}
       scroll
       header={header}
       footer={cramped ? null : actions}
