@@ -1,6 +1,12 @@
 import assert from 'node:assert/strict';
 import { test } from 'node:test';
-import { assertRefused, createLinkedPost, eventually, postBody } from './support/index.js';
+import {
+  assertRefused,
+  createLinkedPost,
+  eventually,
+  postBody,
+  startServer,
+} from './support/index.js';
 import { serverFor } from './support/suite.js';
 
 const formsOf = (text) => [
@@ -43,9 +49,10 @@ test('no text, key, code, token or address is in the clear in the logs or the da
 
   const relayed = async () =>
     (await server.database.query('SELECT FROM socket_io_attachments')).length;
+  const peer = await startServer({ beside: server });
   await server.database.query('DELETE FROM socket_io_attachments');
   server.context.events.emit(server.context.db, [friend.id], 'message.new', { text });
-  await eventually(relayed);
+  await eventually(relayed).finally(peer.close);
 
   const secrets = {
     text,
