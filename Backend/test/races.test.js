@@ -1,11 +1,13 @@
 import assert from 'node:assert/strict';
 import { describe, test } from 'node:test';
 import { setTimeout as sleep } from 'node:timers/promises';
+import * as shares from '../src/repositories/shares.js';
 import {
   assertRefused,
   befriend,
   createLinkedPost,
   createPost,
+  eventually,
   postBody,
   postIdsAt,
   share,
@@ -50,6 +52,28 @@ describe('races', () => {
         friendship = await befriend(ann, ben);
         assert.deepEqual(await postIdsAt(ben, '/feed'), []);
       });
+    });
+  }
+
+  for (const [name, remove] of Object.entries({
+    friendship: 'DELETE FROM friendships WHERE requester_id = $1 OR addressee_id = $1',
+    post: 'DELETE FROM posts WHERE owner_id = $1',
+  })) {
+    test(`the database alone ends a share that was being made as its ${name} went`, async () => {
+      const [ann, ben] = await server.members('Ann', 'Ben');
+      await befriend(ann, ben);
+      const post = await createPost(ann);
+      const { query } = server.database;
+      const waiting = `SELECT FROM pg_stat_activity WHERE query = $1 AND wait_event_type = 'Lock'`;
+      let removing;
+      await server.context.db.transaction(async (tx) => {
+        const recipients = [{ userId: ben.id, extendToFriends: false }];
+        assert.equal((await shares.put(tx, ann.id, post.id, recipients)).length, 1);
+        removing = query(remove, [ann.id]);
+        await eventually(async () => (await query(waiting, [remove])).length);
+      });
+      await removing;
+      assert.deepEqual(await query('SELECT FROM shares WHERE post_id = $1', [post.id]), []);
     });
   }
 

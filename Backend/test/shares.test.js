@@ -2,13 +2,16 @@ import assert from 'node:assert/strict';
 import { randomUUID } from 'node:crypto';
 import { describe, test } from 'node:test';
 import {
+  assertRefused,
   befriend,
   createLinkedPost,
   createPost,
   heardDuring,
   idsOf,
+  postBody,
   postIdsAt,
   share,
+  shareBody,
 } from './support/index.js';
 import { serverForSuite } from './support/suite.js';
 
@@ -27,6 +30,28 @@ const ADD_FRIENDS = `
 
 describe('sharing', () => {
   const server = serverForSuite();
+
+  test('a post with no files is created and shared in one call, or not at all', async () => {
+    const [ann, ben] = await server.members('Ann', 'Ben');
+    await befriend(ann, ben);
+    const send = (member, post, { id = post.id, key = randomUUID() } = {}) =>
+      member.post(`/posts/${id}/shares`, { ...shareBody([ben]), post }, { 'idempotency-key': key });
+
+    const post = postBody({ createdAt: '2099-01-01T00:00:00.000Z' });
+    const { body } = await send(ann, post, { key: 'first' });
+    const [seen] = (await ben.ok.get('/feed')).posts;
+    assert.deepEqual([seen.id, seen.createdAt], [post.id, body.createdAt]);
+    assert.ok(new Date(body.createdAt) <= new Date());
+    assert.deepEqual((await send(ann, post, { key: 'first' })).body, body);
+    assert.deepEqual((await send(ann, post)).body, body);
+
+    await assertRefused(send(ben, post), 409, 'post_deleted');
+    await assertRefused(send(ann, postBody(), { id: post.id }), 400);
+    await assertRefused(send(ann, postBody({ files: 1 })), 409, 'files_missing');
+    await ann.ok.delete(`/posts/${post.id}`);
+    await assertRefused(send(ann, post), 409, 'post_deleted');
+    assert.deepEqual([await postIdsAt(ann, '/posts'), await postIdsAt(ben, '/feed')], [[], []]);
+  });
 
   test('a link reaches one hop, future friends included, and no further', async () => {
     const { friend, hop, post } = await createLinkedPost(server);

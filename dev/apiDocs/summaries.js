@@ -74,8 +74,8 @@ export const SUMMARIES = {
       '{shares: [{user, extendToFriends, sharedAt}]}',
     ],
     'POST /posts/:id/shares': [
-      'Adds recipients or switches their links, once every file has arrived. Those who are not friends are skipped.',
-      '{shares, skipped}',
+      'Adds recipients or switches their links, once every file has arrived. Those who are not friends are skipped. A post with no files may come along as `post`, in place of `POST /posts`, and its `createdAt` is then returned.',
+      '{shares, skipped, createdAt?}',
     ],
     'DELETE /posts/:id/shares/:userId': ['Unshares.', '204'],
     'DELETE /posts/:id/shares': ['Unshares with everyone, and keeps the post.', '204'],

@@ -185,14 +185,14 @@ test('A share can be cancelled, retried, taken back and deleted', async ({ open,
   await befriend(maya, jonas);
   await writePost(maya, WORDS);
 
-  const creating = maya.line.holdNextReply(/^POST \/posts$/);
+  const creating = maya.line.holdNextReply(/^POST .*\/shares$/);
   await shareWith(maya, [jonas]);
   await creating.reached;
   await button(maya.page, 'Cancel sharing').click();
-  await expectState(maya, 'Private');
   creating.release();
+  await expectState(maya, 'Private');
 
-  maya.line.failNext(/^POST \/posts$/, 413);
+  maya.line.failNext(/^POST .*\/shares$/, 400);
   await shareWith(maya, [jonas]);
   await goBack(maya);
   await expect(card(maya, WORDS)).toContainText('The test refused this call.');

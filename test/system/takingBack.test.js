@@ -11,21 +11,34 @@ describe('taking a post back', () => {
     (await phone.posts()).map(({ state, serverId }) => [state, serverId]);
   const mediaOf = (phone) => phone.devices.files.list(phone.account.folders.media);
 
-  test('a post deleted on another phone during its first share is not shared after all', async () => {
-    const { maya, jonas } = await circleIn(world);
-    const created = maya.line.holdNextReply(/^POST \/posts$/);
-    const post = await maya.publish('Second thoughts', [jonas], { wait: false });
-    await created.reached;
-    await maya.setOnline(false);
-    const tablet = await world.phone(maya);
-    await tablet.account.sharing.remove(post.serverId);
-    await tablet.sync();
+  for (const [kind, item, firstCall] of [
+    ['a photo', samples.photo(), /^POST \/posts$/],
+    ['a text', 'Second thoughts', /^POST .*\/shares$/],
+  ]) {
+    test(`${kind} deleted on another phone during its first share is not shared after all`, async () => {
+      const { maya, jonas } = await circleIn(world);
+      const created = maya.line.holdNextReply(firstCall);
+      const post = await maya.publish(item, [jonas], { wait: false });
+      await created.reached;
+      await maya.setOnline(false);
+      await maya.api.ok.delete(`/posts/${post.serverId}`);
 
+      await maya.setOnline(true);
+      await maya.reaches(post.id, 'private');
+      assert.deepEqual((await jonas.api.ok.get('/feed')).posts, []);
+      if (item.bytes) assert.match(maya.notices.at(-1).text, /not shared/);
+    });
+  }
+
+  test('a text that is cancelled before it could be sent never leaves the phone', async () => {
+    const { maya, jonas } = await circleIn(world);
+    await maya.setOnline(false);
+    const post = await maya.publish('Better not', [jonas], { wait: false });
+    await maya.account.sharing.makePrivate(post.id);
     await maya.setOnline(true);
-    await eventually(async () => (await maya.account.posts.get(post.id)).state !== 'uploading');
-    assert.deepEqual((await jonas.api.ok.get('/feed')).posts, []);
-    assert.equal((await maya.account.posts.get(post.id)).state, 'private');
-    assert.match(maya.notices.at(-1).text, /not shared/);
+    await maya.reaches(post.id, 'private');
+    assert.doesNotMatch(JSON.stringify(maya.line.requests), /manifest|userId/);
+    assert.deepEqual(maya.notices, []);
   });
 
   test('a post shared anew from another phone stops reading Private, and is one card', async () => {

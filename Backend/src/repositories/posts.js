@@ -33,11 +33,7 @@ export async function lockVisible(tx, viewerId, id) {
 }
 
 export const findOwn = (db, ownerId, id) =>
-  db.row(
-    `SELECT ${hasAllFiles('p')} AS "hasAllFiles", (SELECT card FROM users WHERE id = $1) AS owner
-     FROM posts p WHERE id = $2 AND owner_id = $1`,
-    [ownerId, id],
-  );
+  db.row('SELECT id FROM posts WHERE id = $2 AND owner_id = $1', [ownerId, id]);
 
 /** Returns the new post with `filesListed`, or null if the id was ever used or cancelled. */
 export const add = (tx, ownerId, { id, createdAt, keyWrapped, manifest, mediaKeys }) =>

@@ -1,10 +1,12 @@
 import { wantsNotice } from './notifications.js';
+import { hasAllFiles } from './posts.js';
 
 const AFFECTED = `post_id AS "postId", owner_id AS "ownerId", recipient_id AS "recipientId"`;
 
 /**
  * Adds or updates shares with those who are the owner's friends. Returns only what changed:
  * `isNew` for a first share, `linkChanged` where a link went on or off.
+ * The two locks make a delete of the post or the friendship wait, and then take the share with it.
  */
 export const put = (tx, ownerId, postId, recipients) =>
   tx.rows(
@@ -12,9 +14,9 @@ export const put = (tx, ownerId, postId, recipients) =>
      SELECT p.id, p.owner_id, p.created_at, wanted.id, wanted.extended,
        (SELECT gen_random_uuid() FROM users u
         WHERE u.id = wanted.id AND ${wantsNotice('u', '$1', `'share'`)})
-     FROM posts p, unnest($3::uuid[], $4::boolean[]) wanted (id, extended)
-     WHERE p.id = $2 AND p.owner_id = $1
-       AND EXISTS (SELECT FROM friends WHERE user_id = $1 AND friend_id = wanted.id OFFSET 0)
+     FROM (SELECT id, owner_id, created_at FROM posts WHERE id = $2 AND owner_id = $1 FOR KEY SHARE) p,
+       unnest($3::uuid[], $4::boolean[]) wanted (id, extended)
+     WHERE EXISTS (SELECT FROM friends WHERE user_id = $1 AND friend_id = wanted.id FOR KEY SHARE)
      ON CONFLICT (post_id, recipient_id) DO UPDATE SET extended = excluded.extended
        WHERE s.extended <> excluded.extended
      RETURNING ${AFFECTED}, extended, xmax = 0 AS "isNew", extended OR xmax <> 0 AS "linkChanged",
@@ -27,12 +29,18 @@ export const put = (tx, ownerId, postId, recipients) =>
     ],
   );
 
-export const list = (db, postId) =>
-  db.rows(
-    `SELECT (SELECT card FROM users WHERE id = recipient_id) AS user,
-            extended AS "extendToFriends", shared_at AS "sharedAt"
-     FROM shares WHERE post_id = $1 ORDER BY shared_at, recipient_id`,
-    [postId],
+/** A post's `shares` in their wire form, and what sharing needs to know of it. Null if not theirs. */
+export const findAudience = (db, ownerId, postId) =>
+  db.row(
+    `SELECT ${hasAllFiles('p')} AS "hasAllFiles", created_at AS "createdAt",
+       (SELECT card FROM users WHERE id = $1) AS owner,
+       (SELECT coalesce(json_agg(share), '[]') FROM (
+          SELECT (SELECT card FROM users WHERE id = recipient_id) AS user,
+                 extended AS "extendToFriends",
+                 to_char(shared_at, 'YYYY-MM-DD"T"HH24:MI:SS.MS"Z"') AS "sharedAt"
+          FROM shares WHERE post_id = $2 ORDER BY shared_at, recipient_id) share) AS shares
+     FROM posts p WHERE id = $2 AND owner_id = $1`,
+    [ownerId, postId],
   );
 
 const remover =

@@ -1,4 +1,5 @@
 import { conflict } from '../core/errors.js';
+import { together } from '../core/together.js';
 import * as posts from '../repositories/posts.js';
 import * as shares from '../repositories/shares.js';
 import * as users from '../repositories/users.js';
@@ -23,48 +24,60 @@ const toNotification = ({ notificationId, postId, sharedAt }, actor) => ({
 });
 
 export default function createShares({ db, services }) {
-  return {
-    async list(ownerId, postId) {
-      orNoPost(await posts.findOwn(db, ownerId, postId));
-      return shares.list(db, postId);
-    },
+  /** Goes out in one round trip with the caller's lock on the owner. */
+  async function grant(tx, ownerId, postId, named) {
+    const recipients = mergeRepeats(named);
+    const [changed, post] = await Promise.all([
+      shares.put(tx, ownerId, postId, recipients),
+      shares.findAudience(tx, ownerId, postId),
+    ]);
+    // A refusal rolls the shares back before anyone can see them.
+    if (!orNoPost(post).hasAllFiles) {
+      throw conflict('files_missing', 'Some of this post has not been uploaded yet.');
+    }
 
-    async put(tx, ownerId, postId, named) {
-      const recipients = mergeRepeats(named);
-      // One round trip. A refusal below rolls the shares back before anyone can see them.
-      const [, post, changed, current] = await Promise.all([
-        users.lock(tx, [ownerId]),
-        posts.findOwn(tx, ownerId, postId),
-        shares.put(tx, ownerId, postId, recipients),
-        shares.list(tx, postId),
-      ]);
-      if (!orNoPost(post).hasAllFiles) {
-        throw conflict('files_missing', 'Some of this post has not been uploaded yet.');
-      }
-
-      const isWider = ({ isNew, extended }) => isNew || extended;
-      await services.revocation.afterNarrowing(
-        tx,
-        ownerId,
-        changed.filter((row) => !isWider(row)),
+    const isWider = ({ isNew, extended }) => isNew || extended;
+    await services.revocation.afterNarrowing(
+      tx,
+      ownerId,
+      changed.filter((row) => !isWider(row)),
+    );
+    await services.revocation.hintAudience(tx, ownerId, changed.filter(isWider));
+    changed
+      .filter(({ isNew, notificationId }) => isNew && notificationId)
+      .forEach((row) =>
+        services.notifications.announce(tx, row.recipientId, toNotification(row, post.owner)),
       );
-      await services.revocation.hintAudience(tx, ownerId, changed.filter(isWider));
-      changed
-        .filter(({ isNew, notificationId }) => isNew && notificationId)
-        .forEach((row) =>
-          services.notifications.announce(tx, row.recipientId, toNotification(row, post.owner)),
-        );
 
-      const holders = new Set(current.map(({ user }) => user.id));
-      const skipped = recipients.map(({ userId }) => userId).filter((id) => !holders.has(id));
-      return { shares: current, skipped };
+    const holders = new Set(post.shares.map(({ user }) => user.id));
+    const skipped = recipients.map(({ userId }) => userId).filter((id) => !holders.has(id));
+    return { shares: post.shares, skipped };
+  }
+
+  return {
+    list: async (ownerId, postId) =>
+      orNoPost(await shares.findAudience(db, ownerId, postId)).shares,
+
+    async put(tx, ownerId, postId, recipients) {
+      const [, reply] = await together([
+        users.lock(tx, [ownerId]),
+        grant(tx, ownerId, postId, recipients),
+      ]);
+      return reply;
     },
 
-    /** The answer to a repeated `put`: the audience as it is now. */
-    describe: async (tx, postId, skipped = []) => ({
-      shares: await shares.list(tx, postId),
-      skipped,
-    }),
+    /** Creates a post that has no files, or finds it there already, and shares it. */
+    async putWithPost(tx, ownerId, post, recipients) {
+      const [{ createdAt }, reply] = await together([
+        services.posts.create(tx, ownerId, post),
+        grant(tx, ownerId, post.id, recipients),
+      ]);
+      return { ...reply, createdAt };
+    },
+
+    /** For the answer to a repeat: the audience as it is now, which is nobody if the post is gone. */
+    describe: async (tx, ownerId, postId) =>
+      (await shares.findAudience(tx, ownerId, postId)) ?? { shares: [] },
 
     /** With no `recipientId`, removes everyone. */
     async remove(tx, ownerId, postId, recipientId) {

@@ -1,11 +1,16 @@
 import { hash } from 'node:crypto';
 import { LIMITS } from '@alcove/common/limits.js';
 import { z } from 'zod';
+import { badInput } from '../../core/errors.js';
+import { NEW_POST_BYTES, newPost } from '../newPost.js';
 import { ids, uuid } from '../schemas.js';
 import { writing } from '../writing.js';
 
 const recipient = z.object({ userId: uuid, extendToFriends: z.boolean().default(false) });
-const audience = z.object({ recipients: z.array(recipient).max(LIMITS.recipientsPerCall) });
+const audience = z.object({
+  recipients: z.array(recipient).max(LIMITS.recipientsPerCall),
+  post: newPost.optional(),
+});
 
 /** Those skipped are kept by digest, because an id would outlive a deleted account. */
 const digest = (userId) => hash('sha256', userId, 'base64url');
@@ -24,15 +29,22 @@ export default async function shareRoutes(app) {
 
   app.post(
     '/posts/:id/shares',
-    { schema: { params: ids('id'), body: audience } },
+    { bodyLimit: NEW_POST_BYTES, schema: { params: ids('id'), body: audience } },
     writing(
-      (tx, { memberId, params, body }) => shares.put(tx, memberId, params.id, body.recipients),
+      (tx, { memberId, params, body: { recipients, post } }) => {
+        if (!post) return shares.put(tx, memberId, params.id, recipients);
+        if (post.id !== params.id) throw badInput('The post’s id is not the one in the address.');
+        return shares.putWithPost(tx, memberId, post, recipients);
+      },
       {
         // A phone may resend after months in a drawer, and must not undo an unshare made since.
         lasting: true,
         keep: ({ skipped }) => (skipped.length ? skipped.map(digest) : undefined),
-        replay: (db, { params, body }, digests) =>
-          shares.describe(db, params.id, skippedAmong(body, digests)),
+        async replay(db, { memberId, params, body }, digests) {
+          const now = await shares.describe(db, memberId, params.id);
+          const skipped = skippedAmong(body, digests);
+          return { shares: now.shares, skipped, createdAt: body.post && now.createdAt };
+        },
       },
     ),
   );

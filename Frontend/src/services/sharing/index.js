@@ -1,7 +1,8 @@
 import { AppError } from '../errors.js';
-import { requireOwnPost, updatePost } from '../posts/rows.js';
+import { findPost, requireOwnPost, updatePost } from '../posts/rows.js';
 import { createAudience } from './audience.js';
-import { fetchOriginalsJob, renewIdentity, uploadJob } from './jobs.js';
+import { hasFiles, renewIdentity } from './firstShare.js';
+import { fetchOriginalsJob, uploadJob } from './jobs.js';
 import { createLane } from './lane.js';
 import { createNarrowing } from './narrowing.js';
 import { createPendingAudience } from './pendingAudience.js';
@@ -14,7 +15,7 @@ export function createSharing(account) {
   const narrowing = createNarrowing(account);
   const takeBack = createTakingBack(account);
   const { audience, linkedPostCount, markStale } = createAudience(account, narrowing);
-  const steps = { pendingAudience, takeBack, rejoin: (tx, row) => lane.join(tx, row) };
+  const steps = { sendAudience, takeBack, rejoin: (tx, row) => lane.join(tx, row) };
   const lane = createLane(account, {
     uploading: uploadJob(account, steps),
     withdrawing: fetchOriginalsJob(account, steps),
@@ -26,6 +27,18 @@ export function createSharing(account) {
   async function enterLane(tx, row, state) {
     await updatePost(tx, row.id, { state, error: null });
     await lane.join(tx, row);
+  }
+
+  async function sendAudience(tx, row) {
+    const editIds = await pendingAudience.editIds(tx, row);
+    if (editIds.length) await pendingAudience.queue(tx, row, editIds);
+    else await takeBack(tx, row, 'withdrawing');
+  }
+
+  async function startSending(tx, row) {
+    if (hasFiles(row)) return enterLane(tx, row, 'uploading');
+    await updatePost(tx, row.id, { state: 'uploading', error: null });
+    return sendAudience(tx, await findPost(tx, row.id));
   }
 
   /** Switching a link off travels apart from sharing, so that it can never add a person back. */
@@ -73,7 +86,7 @@ export function createSharing(account) {
         const editIds = await pendingAudience.add(tx, row, adding);
         if (row.state === 'shared') return pendingAudience.queue(tx, row, editIds);
         if (row.state === 'private') await renewIdentity(tx, account.devices.crypto, row);
-        if (row.state !== 'uploading') return enterLane(tx, row, 'uploading');
+        if (row.state !== 'uploading') return startSending(tx, row);
         if (row.lane_turn === null) await pendingAudience.queue(tx, row, editIds);
       }),
 
@@ -88,8 +101,7 @@ export function createSharing(account) {
         ? edit(postId, (tx, row) => row.server_id && narrowing.closeLinks(tx, row))
         : db.write(['posts'], (tx) => narrowing.closeLinks(tx)),
 
-    retry: (postId) =>
-      edit(postId, (tx, row) => row.state === 'failed' && enterLane(tx, row, 'uploading')),
+    retry: (postId) => edit(postId, (tx, row) => row.state === 'failed' && startSending(tx, row)),
 
     makePrivate: (postId) =>
       edit(postId, async (tx, row) => {

@@ -1,60 +1,25 @@
-import { sealManifest } from '../media/manifest.js';
-import { detachFromServer, fileNamesOf, itemsOf, toRecord, updatePost } from '../posts/rows.js';
-
-/** Gives a post a new server id, key and file names, so that nothing links it to an earlier share. */
-export async function renewIdentity(tx, crypto, row) {
-  const items = itemsOf(row).map((item) => ({
-    ...item,
-    mediaKey: item.file && crypto.uuid(),
-    previewKey: item.previewFile && crypto.uuid(),
-  }));
-  await updatePost(tx, row.id, {
-    server_id: crypto.uuid(),
-    key: await crypto.newKey(),
-    audience_known: 1,
-    items: JSON.stringify(items),
-  });
-}
+import { fileNamesOf, toRecord, updatePost } from '../posts/rows.js';
+import { failFirstShare, renewIdentity, sealPost } from './firstShare.js';
 
 /** The lane's job for a first share: create the post, send its files, and only then its audience. */
-export const uploadJob = (account, { pendingAudience, takeBack, rejoin }) => ({
+export const uploadJob = (account, { sendAudience, rejoin }) => ({
   async run(row, { signal, onProgress }) {
-    const { serverId, key, items, createdAt } = toRecord(row);
-    const mediaKeys = items.flatMap((item) => [item.mediaKey, item.previewKey]).filter(Boolean);
-    const post = await account.api.post(
-      '/posts',
-      {
-        id: serverId,
-        createdAt,
-        key,
-        manifest: await sealManifest(account.devices.crypto, { postId: serverId, key }, items),
-        items: mediaKeys.map((mediaKey) => ({ mediaKey })),
-      },
-      { signal },
-    );
-    await account.media.upload({ serverId, key, items }, { signal, onProgress });
+    const sealed = await sealPost(account.devices.crypto, row);
+    const post = await account.api.post('/posts', sealed, { signal });
+    await account.media.upload(toRecord(row), { signal, onProgress });
     return post;
   },
 
   async finish(tx, row, post) {
     await updatePost(tx, row.id, { created_at: post.createdAt });
-    const editIds = await pendingAudience.editIds(tx, row);
-    if (editIds.length) await pendingAudience.queue(tx, row, editIds);
-    else await takeBack(tx, row, 'withdrawing');
+    await sendAudience(tx, row);
   },
 
   async fail(tx, row, error) {
+    if (error.code !== 'upload_expired') return failFirstShare(account, tx, row, error);
     // The server clears an upload that was left for too long, and never takes its id again.
-    if (error.code === 'upload_expired') {
-      await renewIdentity(tx, account.devices.crypto, row);
-      return rejoin(tx, row);
-    }
-    if (error.code === 'post_deleted') {
-      const why = 'it was taken off the server while it was being sent';
-      account.notice(`A post was not shared, because ${why}. It is private again.`, 'caution');
-      return detachFromServer(tx, row);
-    }
-    await updatePost(tx, row.id, { state: 'failed', error: error.message });
+    await renewIdentity(tx, account.devices.crypto, row);
+    return rejoin(tx, row);
   },
 });
 

@@ -1,5 +1,6 @@
 import { LIMITS } from '@alcove/common/limits.js';
 import { findPost, updatePost } from '../posts/rows.js';
+import { failFirstShare, hasFiles, sealPost } from './firstShare.js';
 
 const KIND = 'post.share';
 
@@ -21,22 +22,33 @@ export function createPendingAudience(account) {
     account.notice(`Not shared with ${who}.`, 'caution');
   }
 
+  /** The post itself, if it is to go with its audience and the owner has not thought better of it. */
+  async function postToCreate(postId, serverId) {
+    const row = await findPost(db, postId);
+    const isWanted = row?.server_id === serverId && row.state === 'uploading' && !hasFiles(row);
+    return isWanted ? sealPost(account.devices.crypto, row) : undefined;
+  }
+
   outbox.define(KIND, {
     topics: ['posts'],
     describe: () => 'Share a post',
 
     async send({ postId, serverId, editId }, config) {
+      const post = await postToCreate(postId, serverId);
       const rows = await db.all(`SELECT * ${OF_EDIT}`, [postId, editId]);
       const recipients = rows.map((row) => ({
         userId: row.user_id,
         extendToFriends: Boolean(row.extended),
       }));
       // Sent even for nobody: that uses up the key, so a delayed earlier try can no longer land.
-      const { skipped } = await api.post(`/posts/${serverId}/shares`, { recipients }, config);
-      return { granted: recipients.filter(({ userId }) => !skipped.includes(userId)), skipped };
+      const reply = await api.post(`/posts/${serverId}/shares`, { recipients, post }, config);
+      return {
+        ...reply,
+        granted: recipients.filter(({ userId }) => !reply.skipped.includes(userId)),
+      };
     },
 
-    async done(tx, { postId, serverId, editId }, { granted, skipped }) {
+    async done(tx, { postId, serverId, editId }, { granted, shares, skipped, createdAt }) {
       const row = await findPost(tx, postId);
       if (row?.server_id !== serverId) return;
       await tx.run(`DELETE ${OF_EDIT}`, [postId, editId]);
@@ -46,8 +58,12 @@ export function createPendingAudience(account) {
         [postId, JSON.stringify(granted)],
       );
       if (row.state === 'uploading' && row.lane_turn === null) {
-        await updatePost(tx, postId, { state: 'shared' });
+        await updatePost(tx, postId, { state: 'shared', created_at: createdAt ?? row.created_at });
       }
+      // The answer to a resend shows what another phone has undone since, and its hint has passed.
+      const holders = new Set(shares.map(({ user }) => user.id));
+      if (granted.some(({ userId }) => !holders.has(userId)))
+        account.background(account.sync.run('posts'));
       if (skipped.length) await tellOfSkipped(tx, skipped);
     },
 
@@ -56,7 +72,7 @@ export function createPendingAudience(account) {
       if (row?.server_id !== serverId) return;
       if (!(await tx.get(`SELECT 1 ${OF_EDIT}`, [postId, editId]))) return;
       if (row.state === 'uploading' || row.state === 'failed') {
-        await updatePost(tx, postId, { state: 'failed', error: error.message, lane_turn: null });
+        await failFirstShare(account, tx, row, error);
         return;
       }
       await tx.run(`DELETE ${OF_EDIT}`, [postId, editId]);
