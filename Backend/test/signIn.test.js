@@ -119,6 +119,21 @@ describe('signing in', () => {
     await eventually(() => !socket.connected);
   });
 
+  test('an account with no profile is forgotten a day on, once it is signed out', async () => {
+    const member = await server.member();
+    const [gone, staying] = await Promise.all(
+      ['gone', 'staying'].map((name) => signIn(server, `${name}@example.com`)),
+    );
+    await Promise.all([member, gone].map((client) => client.ok.post('/auth/sign-out')));
+    await server.database.query(`UPDATE accounts SET created_at = now() - interval '25 hours'`);
+    await server.context.tasks.run('expireRecords');
+    const dump = await server.database.dump();
+    assert.deepEqual(
+      [member, gone, staying].map(({ id }) => dump.includes(id)),
+      [true, false, true],
+    );
+  });
+
   test('a suspended account cannot sign in', async () => {
     const member = await server.member();
     await server.database.query('UPDATE accounts SET suspended_at = now() WHERE id = $1', [

@@ -29,6 +29,14 @@ export async function moveToAddress(tx, id, { hash, wrapped }) {
   return true;
 }
 
+/** Someone who gave a code but never chose a username has no other way to be forgotten. */
+export const removeExpired = (db) =>
+  db.run(
+    `DELETE FROM accounts a WHERE created_at < now() - interval '1 day'
+       AND NOT EXISTS (SELECT FROM users WHERE id = a.id)
+       AND NOT EXISTS (SELECT FROM tokens WHERE account_id = a.id)`,
+  );
+
 /** Returns the account's id, or undefined if no one has the username. */
 export async function setSuspended(tx, username, isSuspended) {
   const [id] = await tx.column(

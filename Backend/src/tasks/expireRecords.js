@@ -1,3 +1,4 @@
+import * as accounts from '../repositories/accounts.js';
 import * as codes from '../repositories/codes.js';
 import * as friendships from '../repositories/friendships.js';
 import * as idempotency from '../repositories/idempotency.js';
@@ -8,7 +9,7 @@ export default {
 
   async run({ db, services }) {
     await services.auth.endIdleTokens();
-    for (const records of [codes, friendships, idempotency, notifications]) {
+    for (const records of [accounts, codes, friendships, idempotency, notifications]) {
       await records.removeExpired(db);
     }
   },
