@@ -3,8 +3,7 @@
  * Each `read…` function returns `{value}` with the clean form, or `{error}` with a sentence to show.
  */
 import { LIMITS } from './limits.js';
-
-const number = (count) => count.toLocaleString('en-US');
+import { grouped } from './numbers.js';
 
 /** Direction marks and zero-width spaces ride along when an address is copied from another app. */
 const INVISIBLE = /[\u200B-\u200F\u202A-\u202E\u2060-\u2069\uFEFF]/g;
@@ -26,7 +25,7 @@ function readProse(typed, { max, whenEmpty }) {
   const length = textLength(value);
   if (whenEmpty && !value.replace(INVISIBLE, '').trim()) return { error: whenEmpty };
   if (length > max) {
-    return { error: `That is ${number(length)} characters. The limit is ${number(max)}.` };
+    return { error: `That is ${grouped(length)} characters. The limit is ${grouped(max)}.` };
   }
   if (UNSTORABLE.test(value)) return { error: 'That holds a character that cannot be saved.' };
   return { value };
@@ -50,6 +49,7 @@ export const readReportNote = (typed) => readProse(typed, { max: LIMITS.reportNo
 
 export function readUsername(typed) {
   const value = plain(typed).replace(/^@\s*/, '').toLowerCase();
+  if (!value) return { error: 'Enter a username.' };
   if (/[^a-z0-9_]/.test(value)) {
     return { error: 'A username can hold only a–z, 0–9 and underscore.' };
   }

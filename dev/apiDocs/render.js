@@ -1,6 +1,7 @@
+import { grouped } from '@alcove/common/numbers.js';
 import { readFile } from 'node:fs/promises';
 import { format } from 'prettier';
-import { counted, describeFields } from './fields.js';
+import { describeFields } from './fields.js';
 import { SUMMARIES } from './summaries.js';
 import { readEvents, readRoutes } from './surface.js';
 
@@ -28,7 +29,7 @@ function routeSections(routes) {
   function row([name, [purpose, reply]]) {
     const route = left.get(name);
     if (!left.delete(name)) throw new Error(`dev/apiDocs/summaries.js names no route by ${name}.`);
-    const limit = `${counted(route.perMinute)}${route.method === 'GET' ? '' : `; ${size(route.bytes)}`}`;
+    const limit = `${grouped(route.perMinute)}${route.method === 'GET' ? '' : `; ${size(route.bytes)}`}`;
     return [code(name), purpose + ACCESS[route.access], inputOf(route), code(reply), limit];
   }
 
@@ -46,7 +47,7 @@ const eventTable = (events) =>
     events.map((each) => [
       code(each.name),
       inputOf(each),
-      counted(each.perMinute),
+      grouped(each.perMinute),
       size(each.bytes),
     ]),
   );
@@ -62,7 +63,7 @@ function limitTable(calls) {
   others.sort((a, b) => a.perMinute - b.perMinute || a.bytes - b.bytes);
   const row = (group) => [
     group === usual ? 'Every other route and event' : group.names.sort().map(code).join(', '),
-    counted(group.perMinute),
+    grouped(group.perMinute),
     size(group.bytes),
   ];
   return table(['Route or socket event', 'Calls a minute', 'Body'], [...others, usual].map(row));

@@ -32,7 +32,7 @@ const FOREIGN_KEY_VIOLATION = '23503';
 const DISK_FAULTS = new Set(['ENOSPC', 'EDQUOT', 'EROFS', 'EIO', 'EMFILE']);
 
 /** Decides what the caller is told about anything thrown. */
-export function toApiError(error) {
+function toApiError(error) {
   if (error instanceof ApiError) return error;
   // What the write pointed at was deleted while it ran.
   if (error.code === FOREIGN_KEY_VIOLATION) return notFound('item');

@@ -1,5 +1,5 @@
 /** To someone they blocked, a member does not exist. */
-export const isKnownTo = (viewer, member) =>
+const isKnownTo = (viewer, member) =>
   `NOT EXISTS (SELECT FROM blocks b WHERE b.user_id = ${member} AND b.target_id = ${viewer})`;
 
 const findCard = (condition) => async (db, viewerId, value) => {
