@@ -1,13 +1,12 @@
-import { grouped } from '@alcove/common/numbers.js';
 import { readFile } from 'node:fs/promises';
+import { grouped } from '@alcove/common/numbers.js';
 import { format } from 'prettier';
 import { describeFields } from './fields.js';
 import { SUMMARIES } from './summaries.js';
 import { readEvents, readRoutes } from './surface.js';
 
 const TEMPLATE = new URL('page.md', import.meta.url);
-const API_PAGE = new URL('../../docs/api.md', import.meta.url);
-const SERVER_PAGE = new URL('../../docs/server.md', import.meta.url);
+export const API_PAGE = new URL('../../docs/api.md', import.meta.url);
 const ACCESS = { public: ' Needs no token.', account: ' Needs no profile.', member: '' };
 
 const code = (text) => `\`${text}\``;
@@ -52,23 +51,6 @@ const eventTable = (events) =>
     ]),
   );
 
-/** Calls with the same limits share a row, and the largest group goes unnamed. */
-function limitTable(calls) {
-  const groups = new Map();
-  for (const { name, perMinute, bytes } of calls) {
-    const key = `${perMinute} ${bytes}`;
-    groups.set(key, { perMinute, bytes, names: [...(groups.get(key)?.names ?? []), name] });
-  }
-  const [usual, ...others] = [...groups.values()].sort((a, b) => b.names.length - a.names.length);
-  others.sort((a, b) => a.perMinute - b.perMinute || a.bytes - b.bytes);
-  const row = (group) => [
-    group === usual ? 'Every other route and event' : group.names.sort().map(code).join(', '),
-    grouped(group.perMinute),
-    size(group.bytes),
-  ];
-  return table(['Route or socket event', 'Calls a minute', 'Body'], [...others, usual].map(row));
-}
-
 /** Replaces what stands between `<!-- name -->` and `<!-- /name -->`, for each of `blocks`. */
 async function fill(file, blocks) {
   const text = (await readFile(file, 'utf8')).replace(
@@ -78,11 +60,7 @@ async function fill(file, blocks) {
   return format(text, { parser: 'markdown', embeddedLanguageFormatting: 'off' });
 }
 
-/** Each page that is made from the routes, as `[file, text]`. */
-export async function renderPages() {
+export async function renderPage() {
   const [routes, events] = [await readRoutes(), await readEvents()];
-  return [
-    [API_PAGE, await fill(TEMPLATE, { routes: routeSections(routes), events: eventTable(events) })],
-    [SERVER_PAGE, await fill(SERVER_PAGE, { limits: limitTable([...routes, ...events]) })],
-  ];
+  return fill(TEMPLATE, { routes: routeSections(routes), events: eventTable(events) });
 }

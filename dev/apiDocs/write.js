@@ -1,4 +1,4 @@
 import { writeFile } from 'node:fs/promises';
-import { renderPages } from './render.js';
+import { API_PAGE, renderPage } from './render.js';
 
-for (const [file, text] of await renderPages()) await writeFile(file, text);
+await writeFile(API_PAGE, await renderPage());
