@@ -65,6 +65,9 @@ export const column = { width: '100%', maxWidth: sizes.column, alignSelf: 'cente
 
 export const fontSizes = { xs: 11, sm: 13, md: 15, lg: 17, xl: 20, xxl: 26, display: 34, hero: 42 };
 
+/** The most that text follows the system's font size where it shares its line with controls. */
+export const TIGHT_GROWTH = 1.4;
+
 /** Each weight is a family of its own, so never set `fontWeight` or `fontStyle` beside one. */
 export const fonts = {
   regular: 'DMSans_400Regular',

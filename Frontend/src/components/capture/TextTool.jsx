@@ -77,7 +77,7 @@ export function TextTool({ id, item, typing, locked }) {
             overlay
             style={styles.count}
             tone={isOver ? 'danger' : 'quiet'}
-            label={`${grouped(length)} / ${grouped(LIMITS.postText)}${isOver ? ' · too long to save' : ''}`}
+            label={`${grouped(length)} / ${grouped(LIMITS.postText)}${isOver ? ' · too long' : ''}`}
           />
         ) : null}
         {typing ? <Chip solid label="Done" onPress={Keyboard.dismiss} /> : null}

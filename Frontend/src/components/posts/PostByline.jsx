@@ -1,4 +1,5 @@
 import { useNow } from '../../hooks/useNow.js';
+import { TIGHT_GROWTH } from '../../utils/theme.js';
 import { longDate, shortAgo } from '../../utils/time.js';
 import { PersonRow } from '../common/PersonRow.jsx';
 
@@ -11,6 +12,8 @@ export function PostByline({ post, fullDate = false, ...row }) {
       user={post.owner}
       title={post.mine ? 'You' : post.owner.displayName}
       detail={post.via ? `${when}${separator}through ${post.via.displayName}` : when}
+      // At its full growth, a byline would push the post itself off a small phone.
+      growth={TIGHT_GROWTH}
       {...row}
     />
   );

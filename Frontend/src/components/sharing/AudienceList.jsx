@@ -4,7 +4,7 @@ import { StyleSheet, View } from 'react-native';
 import { useNow } from '../../hooks/useNow.js';
 import { nameFilter } from '../../utils/names.js';
 import { grouped } from '../../utils/numbers.js';
-import { space } from '../../utils/theme.js';
+import { space, TIGHT_GROWTH } from '../../utils/theme.js';
 import { shortAgo } from '../../utils/time.js';
 import { AppText } from '../common/AppText.jsx';
 import { cardSlice } from '../common/cardSlice.js';
@@ -48,6 +48,7 @@ function Row({ row: { person, first, last, heading, editable }, now, actions }) 
       <PersonRow
         user={user}
         {...detailOf(person, now)}
+        growth={TIGHT_GROWTH}
         right={controls}
         style={[cardSlice(first, last), styles.row]}
       />

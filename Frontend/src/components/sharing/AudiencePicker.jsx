@@ -1,5 +1,5 @@
 import { useNavigation } from '@react-navigation/native';
-import { useMemo, useState } from 'react';
+import { useMemo, useRef, useState } from 'react';
 import { nameFilter } from '../../utils/names.js';
 import { ChoiceList } from './ChoiceList.jsx';
 import { FilterInput } from '../common/FilterInput.jsx';
@@ -8,6 +8,7 @@ import { FilterInput } from '../common/FilterInput.jsx';
 export function AudiencePicker({ choice }) {
   const navigation = useNavigation();
   const [typed, setTyped] = useState('');
+  const list = useRef(null);
   const { friends, groups, current } = choice.circle;
 
   const sections = useMemo(() => {
@@ -28,12 +29,16 @@ export function AudiencePicker({ choice }) {
     ];
   }, [typed, friends, groups, current, navigation]);
 
+  function filter(words) {
+    list.current.scrollToTop({ animated: false });
+    setTyped(words);
+  }
+
   return (
     <>
-      <FilterInput label="Filter friends and groups" value={typed} onChangeText={setTyped} />
+      <FilterInput label="Filter friends and groups" value={typed} onChangeText={filter} />
       <ChoiceList
-        // Each filter starts at the top of its own results.
-        key={typed}
+        ref={list}
         sections={sections}
         choice={choice}
         emptyText={`No friend or group matches “${typed.trim()}”.`}

@@ -36,7 +36,7 @@ function rowsOf(sections) {
 }
 
 /** The Share Sheet's groups and friends. `choice` comes from `useAudienceChoice`. */
-export function ChoiceList({ sections, choice, header, emptyText }) {
+export function ChoiceList({ ref, sections, choice, header, emptyText }) {
   const { selection, audience, apply } = choice;
 
   function renderRow({ item: { type, title, action, group, user } }) {
@@ -63,6 +63,7 @@ export function ChoiceList({ sections, choice, header, emptyText }) {
 
   return (
     <List
+      ref={ref}
       data={rowsOf(sections)}
       keyExtractor={(row) => row.key}
       getItemType={(row) => row.type}

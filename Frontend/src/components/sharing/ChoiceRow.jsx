@@ -1,7 +1,7 @@
 import Check from 'lucide-react-native/icons/check';
 import UserGroup from 'lucide-react-native/icons/user-group';
 import { Pressable, StyleSheet, View } from 'react-native';
-import { colors, sizes } from '../../utils/theme.js';
+import { colors, sizes, TIGHT_GROWTH } from '../../utils/theme.js';
 import { Checkbox } from '../common/Checkbox.jsx';
 import { Disc } from '../common/Disc.jsx';
 import { ListRow } from '../common/ListRow.jsx';
@@ -19,6 +19,7 @@ export function GroupChoice({ group, ticked, audience, onToggle }) {
       title={group.name}
       detail={included < size ? `${included} of ${friendCount(size)}` : friendCount(size)}
       lines={2}
+      growth={TIGHT_GROWTH}
       checked={ticked}
       disabled={size === 0 && !ticked}
       onPress={onToggle}
@@ -40,7 +41,7 @@ export function FriendChoice({ user, member, onToggle, onToggleLink }) {
         </View>
       </>
     );
-    return <PersonRow user={user} {...detail} right={settled} />;
+    return <PersonRow user={user} {...detail} growth={TIGHT_GROWTH} right={settled} />;
   }
 
   // The row is the checkbox. Its box is drawn past the link, so it is a second target for a finger.
@@ -48,6 +49,7 @@ export function FriendChoice({ user, member, onToggle, onToggleLink }) {
     <PersonRow
       user={user}
       {...detail}
+      growth={TIGHT_GROWTH}
       role="checkbox"
       aria-checked={Boolean(member)}
       onPress={onToggle}

@@ -54,7 +54,7 @@ export function ViewerScreen({ navigation, route }) {
       <Animated.View style={[styles.backdrop, fading]} />
       <Animated.View style={fading}>
         <Header left={<IconButton icon={X} label="Close" onPress={close} />} right={share}>
-          <PostByline post={post} lines={1} growth={1.4} />
+          <PostByline post={post} lines={1} />
         </Header>
       </Animated.View>
       <View style={styles.stage} onLayout={measure}>
