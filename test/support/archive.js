@@ -1,4 +1,5 @@
 import { createHash } from 'node:crypto';
+import { readFileSync } from 'node:fs';
 import { readFile, writeFile } from 'node:fs/promises';
 import { join } from 'node:path';
 import { pathToFileURL } from 'node:url';
@@ -20,15 +21,15 @@ export async function importInto(phone, zip, transfer) {
 /** A phone's own posts, with a hash of each file in place of its name. */
 export async function contentsOf(phone) {
   const { posts, folders } = phone.account;
-  const hash = async (name) =>
+  const hash = (name) =>
     name &&
     createHash('sha256')
-      .update(await readFile(onDisk(phone, folders.media, name)))
+      .update(readFileSync(onDisk(phone, folders.media, name)))
       .digest('hex');
   const contents = [];
   for (const { id, createdAt, items } of await posts.ownRecords({ limit: 10_000 })) {
     for (const { file, previewFile, mediaKey, previewKey, ...item } of items) {
-      const hashes = { file: await hash(file), preview: await hash(previewFile) };
+      const hashes = { file: hash(file), preview: hash(previewFile) };
       contents.push({ postId: id, createdAt, ...item, ...hashes });
     }
   }

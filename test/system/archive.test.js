@@ -27,12 +27,13 @@ describe('changing phones', () => {
   it('brings 1,000 posts back byte for byte, and only once', async () => {
     const old = await world.phone('Maya');
     const media = [samples.photo(), samples.video(), samples.voice()];
-    for (let n = 0; n < 999; n += 1) {
+    const captures = Array.from({ length: 999 }, (_, n) => {
       const sample = { ...media[n % 3], bytes: randomBytes(1 + n * 7) };
       sample.previewBytes &&= randomBytes(300);
       const createdAt = Date.UTC(2024, 0, 1) + Math.floor(n / 3) * 86_400_001;
-      await old.capture([`No. ${n}: "så" 🌒\nשלום`, sample].slice(n % 2), { createdAt });
-    }
+      return old.capture([`No. ${n}: "så" 🌒\nשלום`, sample].slice(n % 2), { createdAt });
+    });
+    await Promise.all(captures);
     await old.capture([longVideo(), ...media]);
     old.line.clearLog();
     const progress = [];
