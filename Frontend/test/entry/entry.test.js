@@ -1,3 +1,5 @@
+import fs from 'node:fs';
+import { join } from 'node:path';
 import { act, configure, screen, waitFor } from '@testing-library/react-native';
 import { navigationRef } from '../../src/navigation/navigationRef.js';
 import { routes } from '../../src/navigation/routes/index.js';
@@ -23,6 +25,15 @@ const goBack = () => act(async () => (isIos ? navigationRef.goBack() : phone.pre
 const playing = () =>
   [...phone.players].filter((player) => player.playing).map((player) => player.constructor.name);
 
+async function signIn() {
+  await type('Email', EMAIL);
+  expect(nativeFaults()).toEqual([]);
+  await press('button', 'Send me a code');
+  await screen.findByLabelText('Code');
+  expect(nativeFaults()).toEqual([]);
+  await type('Code', await call('mailedCode', EMAIL));
+}
+
 async function expectFinished(name) {
   await waitFor(() => expect([name, ...wordsLike(/^Loading/)]).toEqual([name]));
   await layOut();
@@ -47,10 +58,7 @@ describe('the production entry', () => {
   const ids = {};
 
   test('a newcomer signs in, makes a profile and accepts a friend', async () => {
-    await type('Email', EMAIL);
-    await press('button', 'Send me a code');
-    await screen.findByLabelText('Code');
-    await type('Code', await call('mailedCode', EMAIL));
+    await signIn();
     await type('Username', 'maya');
     await type('Display name', 'Maya');
     expect(nativeFaults()).toEqual([]);
@@ -162,5 +170,20 @@ describe('the production entry', () => {
     await screen.findByText(/^Packed 1 post/);
     expect(phone.shared).toMatchObject([{ mimeType: 'application/zip' }]);
     expect(nativeFaults()).toEqual([]);
+  });
+
+  test('a database that will not open is left alone, and is tried again', async () => {
+    const folder = join(phone.documents, 'SQLite');
+    const path = join(folder, fs.readdirSync(folder)[0]);
+    const whole = fs.readFileSync(path);
+    fs.writeFileSync(path, whole.subarray(1));
+    await signIn();
+    await screen.findByText(/^Nothing has been erased/);
+    expect(nativeFaults()).toEqual([]);
+    expect(fs.statSync(path).size).toBe(whole.length - 1);
+
+    fs.writeFileSync(path, whole);
+    await press('button', 'Try again');
+    await screen.findByLabelText('Open your post');
   });
 });
