@@ -85,6 +85,7 @@ test('removing an item or discarding the draft deletes its files, and no others'
   const phone = await capturingPhone(t);
   await phone.pickPhotos(phone.temporary('picture'));
   await phone.drafts.save();
+  await phone.account.posts.removeDiscarded();
   const saved = await phone.stored();
   await phone.pickPhotos(phone.temporary('picture'), phone.temporary('picture'));
 
@@ -164,7 +165,22 @@ test('a photo caught by a kill after its file moved in is finished at the next s
 
   await phone.restart();
   await eventually(async () => (await phone.items())[0].state === 'ready');
+  await phone.account.posts.removeDiscarded();
   assert.equal((await phone.stored()).length, 2);
+});
+
+test('a photo with no room to be re-encoded outlasts the system clearing its cache', async (t) => {
+  const phone = await capturingPhone(t);
+  phone.devices.images.toJpeg = () => Promise.reject(diskFull());
+  await phone.pickPhotos(phone.temporary('picture with GPS'));
+  assert.equal((await phone.items())[0].state, 'failed');
+  assert.deepEqual(phone.cached(), []);
+
+  await phone.restart({ moved: true });
+  await eventually(async () => (await phone.items())[0].state === 'ready');
+  await phone.account.posts.removeDiscarded();
+  const stored = (await phone.stored()).map((name) => String(phone.bytesOf(name)));
+  assert.deepEqual(stored.sort(), ['picture of 2048', 'picture of 640']);
 });
 
 test('a photo from the camera app arrives even if the system closed Alcove meanwhile', async (t) => {

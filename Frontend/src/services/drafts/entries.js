@@ -86,8 +86,11 @@ export function createEntries(account) {
 
     add: (fields) => replace([...entries, { capturedAt: new Date().toISOString(), ...fields }]),
 
-    update: (id, fields) =>
-      replace(entries.map((entry) => (entry.id === id ? { ...entry, ...fields } : entry))),
+    /** The named files go once the change is written. */
+    update(id, fields, fileNames = []) {
+      droppedFiles.push(...fileNames);
+      return replace(entries.map((entry) => (entry.id === id ? { ...entry, ...fields } : entry)));
+    },
 
     swap: (one, other) =>
       replace(entries.map((entry) => (entry === one ? other : entry === other ? one : entry))),

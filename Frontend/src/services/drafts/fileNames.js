@@ -16,6 +16,9 @@ export function fileOf(entry) {
 
 export const previewNameOf = (entry) => `${entry.id}-preview.jpg`;
 
+/** A photo as its device gave it, kept only until it has been re-encoded. */
+export const sourceNameOf = (entry) => `${entry.id}-source`;
+
 /** Every file that an entry may have, however far its storing got. */
 export const fileNamesFor = (entry) =>
-  entry.kind === 'text' ? [] : [fileOf(entry).file, previewNameOf(entry)];
+  entry.kind === 'text' ? [] : [fileOf(entry).file, previewNameOf(entry), sourceNameOf(entry)];

@@ -1,6 +1,6 @@
 import pLimit from 'p-limit';
 import { asAppError } from '../errors.js';
-import { fileNamesFor } from './fileNames.js';
+import { fileNamesFor, sourceNameOf } from './fileNames.js';
 import { createItemMaker } from './makeItem.js';
 import { Refusal } from './refusals.js';
 
@@ -34,9 +34,7 @@ export function createIntake(account, entries) {
       // It was removed meanwhile, before all of its files had been made.
       await drop([entry]);
     } else if (item) {
-      await entries.update(id, { state: 'ready', item, source: undefined });
-      // Until the draft is written, the next start could only begin again from the source.
-      if (!entries.problem()) await discardSource(entry);
+      await entries.update(id, { state: 'ready', item, source: undefined }, [sourceNameOf(entry)]);
     } else if (error instanceof Refusal) {
       account.notice(error.message, 'danger');
       await drop([entry]);

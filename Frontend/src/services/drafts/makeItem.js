@@ -5,7 +5,7 @@
 import { LIMITS } from '@alcove/common/limits.js';
 import { PREVIEW_MIME } from '../../utils/itemFiles.js';
 import { MAX_PLACEHOLDER_LENGTH } from '../media/itemRules.js';
-import { fileOf, previewNameOf } from './fileNames.js';
+import { fileOf, previewNameOf, sourceNameOf } from './fileNames.js';
 import { openBoxes, statedSeconds } from './mp4/boxes.js';
 import { scrubMovie } from './mp4/scrub.js';
 import { unreadable, videoTooLarge, videoTooLong } from './refusals.js';
@@ -56,15 +56,20 @@ export function createItemMaker({ devices, folders }) {
     return made;
   }
 
+  /** Comes first, as it needs no room, and a phone that is short of room clears its cache. */
+  const secureSource = async (entry, name) =>
+    (await files.size(pathOf(name))) || moveIn(entry.source.uri, name);
+
   async function moveRecordingIn(entry) {
     const { file, mime } = fileOf(entry);
-    const size = (await files.size(pathOf(file))) || (await moveIn(entry.source.uri, file));
-    return { file, mime, size };
+    return { file, mime, size: await secureSource(entry, file) };
   }
 
   async function photo(entry) {
     const { file, mime } = fileOf(entry);
-    const stored = await withJpeg(entry.source.uri, PHOTO, async ({ uri, width, height }) => ({
+    await secureSource(entry, sourceNameOf(entry));
+    const sourceUri = await files.uri(pathOf(sourceNameOf(entry)), entry.source.mime ?? mime);
+    const stored = await withJpeg(sourceUri, PHOTO, async ({ uri, width, height }) => ({
       width,
       height,
       size: await moveIn(uri, file),
