@@ -3,6 +3,8 @@ import { openLine } from '../../support/line.js';
 import { look } from './look.js';
 import { watchForFaults } from './watch.js';
 
+/** Several phones may be making their databases at once, beside other suites. */
+const FIRST_START_MS = 45_000;
 const CLIPBOARD = ['clipboard-read', 'clipboard-write'];
 
 // Chromium's own offline mode would also stop the app from loading, which airplane mode does not.
@@ -75,7 +77,7 @@ export async function openBrowserPhone(browser, world, options = {}) {
         user
           ? page.getByRole('tab', { name: 'Feed' })
           : page.getByRole('textbox', { name: 'Username' }),
-      ).toBeVisible();
+      ).toBeVisible({ timeout: FIRST_START_MS });
       return Object.assign(phone, { id, email, username, displayName, user, api });
     },
 

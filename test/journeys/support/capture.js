@@ -37,9 +37,17 @@ export const addText = (phone, text, colour) =>
 
 /** Presses a button that opens a picker, and gives it a path or `{name, mimeType, buffer}`. */
 export async function pickFile({ page }, from, file) {
-  const opened = page.waitForEvent('filechooser');
+  let chooser;
+  page.once('filechooser', (opened) => (chooser = opened));
+  // Chromium opens a picker only within 5 s of a gesture, and the app first writes to its database.
+  // Each `evaluate` counts as a gesture.
+  const renewGesture = () => page.evaluate(() => {});
+  await renewGesture();
   await button(page, from).click();
-  await (await opened).setFiles(file);
+  await expect
+    .poll(() => renewGesture().then(() => Boolean(chooser)), { intervals: [100] })
+    .toBe(true);
+  await chooser.setFiles(file);
 }
 
 /** `noun` is video or voice. Returns once the timer shows a whole second. */
