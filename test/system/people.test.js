@@ -179,6 +179,31 @@ describe('friends, blocks and mutes on a phone', () => {
     assert.match(maya.notices[0].text, /^Block Jonas: not done/);
   });
 
+  it('ends a friendship that was remade on another phone, and only once', async () => {
+    const [maya, jonas] = [await world.phone('Maya'), await world.member('Jonas')];
+    const elsewhere = { id: maya.id, api: maya.api };
+    const friendships = async () => (await maya.api.ok.get('/friendships')).friends;
+    await befriend(maya, jonas);
+    await maya.setOnline(false);
+    await maya.api.ok.delete(`/friendships/${(await friendships())[0].id}`);
+    await befriend(elsewhere, jonas);
+    await maya.account.people.unfriend(jonas.id);
+
+    const ending = new RegExp(`^DELETE /friendships/${(await friendships())[0].id}`);
+    const reply = maya.line.holdNextReply(ending);
+    await maya.setOnline(true);
+    await reply.reached;
+    assert.deepEqual(await friendships(), []);
+
+    await maya.restart(() => befriend(elsewhere, jonas));
+    reply.release();
+    await maya.account.connection.whenOnline();
+    await maya.sync();
+    assert.equal((await friendships()).length, 1);
+    await eventually(async () => (await maya.account.people.friendIds()).has(jonas.id));
+    assert.deepEqual(maya.notices, []);
+  });
+
   it('does not let a slow refresh bring back someone who was just unfriended', async () => {
     const [maya, jonas] = [await world.phone('Maya'), await world.member('Jonas')];
     await befriend(maya, jonas);
@@ -195,6 +220,7 @@ describe('friends, blocks and mutes on a phone', () => {
     stale.release();
     await refreshed;
     changes.off('people', watch);
+    watch();
     assert.deepEqual(new Set((await Promise.all(seen)).map((ids) => ids.size)), new Set([0]));
   });
 

@@ -57,10 +57,11 @@ export async function openAccount({ id, token, user, apiUrl, devices, onNotice, 
 
     async setMe(next) {
       if (JSON.stringify(next) === JSON.stringify(me)) return;
-      await db.write(['users', 'me'], async (tx) => {
+      await db.write([], async (tx) => {
         await account.users.remember(tx, [next]);
         me = next;
       });
+      changes.emit('me');
     },
 
     async start() {

@@ -1,5 +1,4 @@
 import { coalesce } from './coalesce.js';
-import { IN_LIST } from './database/sql.js';
 import { asAppError } from './errors.js';
 
 /** A write that crashes the server this many times counts as refused, so that the rest can go. */
@@ -21,7 +20,7 @@ export function createOutbox(account) {
 
   function settle(row, work) {
     const { topics } = kinds.get(row.kind);
-    return db.write([...topics, 'outbox'], async (tx) => {
+    return db.write(topics, async (tx) => {
       await tx.run('DELETE FROM outbox WHERE position = ?', [row.position]);
       await work(tx);
       account.sync.outdate(topics);
@@ -78,10 +77,8 @@ export function createOutbox(account) {
   }
 
   async function pending(names, tx = db) {
-    const rows = await tx.all(`SELECT * FROM outbox WHERE kind ${IN_LIST} ORDER BY position`, [
-      JSON.stringify(names),
-    ]);
-    return rows.map(parse);
+    const rows = await tx.table('outbox');
+    return rows.filter(({ kind }) => names.includes(kind)).map(parse);
   }
 
   return {

@@ -1,6 +1,7 @@
 import { EVENTS, HINT_TOPICS } from '@alcove/common/names.js';
 import { coalesce } from './coalesce.js';
 import { isPassing } from './errors.js';
+import { paced } from './pacing.js';
 
 /** About once a minute, when the socket's tries have slowed to their longest pause. */
 const FAILED_CONNECTIONS_PER_LOOK = 3;
@@ -41,8 +42,15 @@ export function createSync(account) {
     return attempt;
   }
 
-  const run = (topic) => Promise.all((refreshers.get(topic) ?? []).map((refresh) => refresh()));
+  const refreshersOf = (topic) => refreshers.get(topic) ?? [];
+  const run = (topic) => Promise.all(refreshersOf(topic).map(({ now }) => now()));
   const runEach = (topics) => topics.forEach((topic) => account.background(run(topic)));
+
+  /** Hints at one topic come in bursts. One at several is rare: a friendship has begun or ended. */
+  function hear({ topics }) {
+    if (topics.length > 1) runEach(topics);
+    else for (const { soon } of refreshersOf(topics[0])) soon();
+  }
 
   function runAll() {
     begun = true;
@@ -57,11 +65,16 @@ export function createSync(account) {
     run,
     runAll,
     persistent,
-    on: (topic, refresh) => refreshers.get(topic).push(persistent(refresh)),
+
+    /** `gapMs()` is the least time that a burst of hints leaves between two runs of `refresh`. */
+    on(topic, refresh, gapMs = () => 0) {
+      const now = persistent(refresh);
+      refreshers.get(topic).push({ now, soon: paced(account, now, gapMs) });
+    },
 
     start() {
       const { connection } = account;
-      connection.on(EVENTS.syncHint, ({ topics }) => runEach(topics));
+      connection.on(EVENTS.syncHint, hear);
       connection.on('connect', runAll);
       // Some networks let HTTP through but not sockets. No hint comes there, so look unasked.
       let failedConnections = 0;
@@ -69,6 +82,9 @@ export function createSync(account) {
         if (failedConnections++ % FAILED_CONNECTIONS_PER_LOOK === 0) runAll();
       });
     },
+
+    /** How many of our own writes have changed these topics. */
+    landed,
 
     /** Tells the fetches under way that one of our own writes has changed these topics. */
     outdate(topics) {

@@ -1,5 +1,5 @@
 import { combineSlices, configureStore } from '@reduxjs/toolkit';
-import { screenData } from './areaSlice.js';
+import { ACCOUNT_DATA, screenData } from './areaSlice.js';
 import { selectMe, sessionChanged, sessionSlice } from './slices/session.js';
 import { toastShown, toastsSlice } from './slices/toasts.js';
 
@@ -20,8 +20,8 @@ export function createStore(parts) {
   session.events.on('notice', (notice) => store.dispatch(toastShown(notice)));
   session.events.on('state', (state) => {
     const entering = state.user && !selectMe(store.getState());
-    // Resetting on the way in, when no screen of an account is mounted, sets off no query.
-    if (entering) store.dispatch(screenData.util.resetApiState());
+    // No screen of an account is mounted yet, so this drops what the last one read and reads nothing.
+    if (entering) store.dispatch(screenData.util.invalidateTags([ACCOUNT_DATA]));
     store.dispatch(sessionChanged(state));
   });
   session.start();

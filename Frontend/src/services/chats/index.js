@@ -27,6 +27,7 @@ export function createChats(account) {
         await tx.run('INSERT INTO chat_drafts VALUES (?, ?, ?)', [userId, text, now]);
       }),
 
+    refresh: mirror.refreshAll,
     start: mirror.start,
 
     /** Drafts and unsent messages are the member's own, and stay. */

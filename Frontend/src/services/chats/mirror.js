@@ -3,14 +3,24 @@ import { LIMITS } from '@alcove/common/limits.js';
 import { EVENTS } from '@alcove/common/names.js';
 import { IN_LIST } from '../database/sql.js';
 import { ignoreMissing } from '../errors.js';
+import { UNREAD } from './reading.js';
 
 export const HISTORY_PAGE = 50;
 const THREADS_AT_ONCE = 4;
+const NEWEST_THREADS = 20;
+/** Each read mark comes back as a hint. All that waits on it is another phone's unread count. */
+const GAP_MS_PER_LISTED_THREAD = 10;
+
+const idsOf = (threads) => JSON.stringify(threads.map(({ id }) => id));
 
 /** Keeps the phone's copy of the server's threads and messages. */
 export function createMirror(account) {
   const { api, db, sync, connection } = account;
   const inTurn = pLimit(THREADS_AT_ONCE);
+  let settled = false;
+  /** False when any thread, however old, may have closed, opened or gone. */
+  let knowsAll = false;
+  let listedCount = 0;
 
   /** A read mark never moves back: this phone's own may still be on its way to the server. */
   async function storeThreads(tx, threads) {
@@ -27,7 +37,9 @@ export function createMirror(account) {
          read_only = excluded.read_only,
          unread = iif(excluded.read_at < read_at, 0, excluded.unread),
          last_message_at = excluded.last_message_at,
-         read_at = max(read_at, excluded.read_at)`,
+         read_at = max(read_at, excluded.read_at)
+       WHERE excluded.read_at > read_at OR (read_only, unread, last_message_at) <>
+         (excluded.read_only, excluded.unread, excluded.last_message_at)`,
       [JSON.stringify(threads)],
     );
     await storeMessages(tx, threads.map(({ lastMessage }) => lastMessage).filter(Boolean));
@@ -49,6 +61,7 @@ export function createMirror(account) {
       await storeMessages(tx, page.messages);
       if (page.messages.length) await note(tx, page);
     });
+    if (!page) account.users.forgetUnused();
     return page;
   }
 
@@ -69,29 +82,59 @@ export function createMirror(account) {
     if (page?.next) await fetchSince(id, page.messages.at(-1).sentAt);
   }
 
-  async function fetchThreads(cursor) {
-    const params = { cursor, limit: LIMITS.pageMax };
-    const page = await sync.fetch('/threads', params, ['threads', 'users'], async (tx, body) => {
-      await storeThreads(tx, body.threads);
-      return body;
-    });
-    const ids = page.threads.map(({ id }) => id);
-    return page.next ? [...ids, ...(await fetchThreads(page.next))] : ids;
+  /** Lists threads, newest first, until they end or `isEnough(threads)` for those listed so far. */
+  async function fetchThreads(limit, isEnough) {
+    const threads = [];
+    let cursor;
+    do {
+      const params = { cursor, limit: cursor ? LIMITS.pageMax : limit };
+      cursor = await sync.fetch('/threads', params, ['threads'], async (tx, page) => {
+        await storeThreads(tx, page.threads);
+        threads.push(...page.threads);
+        return page.next;
+      });
+    } while (cursor && !(await isEnough?.(threads)));
+    listedCount = threads.length;
+    return { ids: idsOf(threads), isWhole: !cursor };
   }
 
-  let settled = false;
+  /** A new message moves its thread to the top, and a read mark matters only where some are unread. */
+  async function fetchNewsOfThreads() {
+    const { newest } = await db.get('SELECT max(last_message_at) AS newest FROM threads');
+    const hasUnread = `SELECT 1 FROM threads t WHERE id NOT ${IN_LIST} AND ${UNREAD} > 0 LIMIT 1`;
+    return fetchThreads(NEWEST_THREADS, async (threads) => {
+      const { lastMessageAt } = threads.at(-1);
+      return (
+        lastMessageAt && lastMessageAt <= newest && !(await db.get(hasUnread, [idsOf(threads)]))
+      );
+    });
+  }
+
+  function settle() {
+    if (settled) return;
+    settled = true;
+    account.changes.emit('chats');
+  }
 
   async function refresh() {
-    const listedIds = await fetchThreads().finally(() => {
-      settled = true;
-      account.changes.emit('chats');
-    });
+    const wantsAll = !knowsAll;
+    knowsAll = true;
+    try {
+      const listing = wantsAll ? fetchThreads(LIMITS.pageMax) : fetchNewsOfThreads();
+      await catchUp(await listing.finally(settle));
+    } catch (error) {
+      knowsAll = false;
+      throw error;
+    }
+  }
+
+  async function catchUp({ ids, isWhole }) {
     // One that was not listed is gone, or moved to the top between two pages. Asking tells which.
     const behind = await db.all(
       `SELECT id, fetched_to FROM threads
-       WHERE last_message_at > fetched_to OR id NOT ${IN_LIST}
+       WHERE last_message_at > fetched_to OR (? AND id NOT ${IN_LIST})
        ORDER BY last_message_at DESC`,
-      [JSON.stringify(listedIds)],
+      [Number(isWhole), ids],
     );
     const catchUps = behind.map(({ id, fetched_to: since }) =>
       inTurn(() => (since ? fetchSince(id, since) : fetchNewest(id))),
@@ -127,7 +170,7 @@ export function createMirror(account) {
       const known = await db.get('SELECT id FROM threads WHERE user_id = ?', [userId]);
       if (known) return known.id;
       const thread = await api.post('/threads', { userId });
-      await db.write(['chats', 'users'], async (tx) => {
+      await db.write(['chats'], async (tx) => {
         // A refresh that brought it meanwhile may know better than this reply.
         const held = await tx.get('SELECT id FROM threads WHERE id = ?', [thread.id]);
         if (!held) await storeThreads(tx, [thread]);
@@ -144,8 +187,15 @@ export function createMirror(account) {
         ]),
       ),
 
+    refreshAll() {
+      knowsAll = false;
+      return sync.run('chats');
+    },
+
     start() {
-      sync.on('chats', refresh);
+      // A thread closes, opens or goes only with a change among people.
+      sync.on('people', async () => void (knowsAll = false));
+      sync.on('chats', refresh, () => listedCount * GAP_MS_PER_LISTED_THREAD);
       connection.on(EVENTS.messageNew, (message) => account.background(receive(message)));
       connection.on(EVENTS.threadReadonly, (thread) => account.background(close(thread)));
     },

@@ -18,9 +18,6 @@ const newestFirst = (one, other) =>
 export function createViews(account, mirror, sending) {
   const { db, people, users } = account;
 
-  /** In one transaction, so that a message cannot be missed as it leaves the outbox. */
-  const atOnce = (read) => db.write([], read);
-
   const toMessage = (row) => ({
     id: row.id,
     text: row.text,
@@ -58,8 +55,7 @@ export function createViews(account, mirror, sending) {
   }
 
   /** True as soon as an unfriend or a block is queued, before the server closes the thread. */
-  const isStranger = async (userId) =>
-    !(await people.friendIds()).has(userId) && (await people.list()).settled;
+  const isStranger = async (userId) => !(await people.friendIds()).has(userId) && people.isKnown();
 
   async function summaries(tx) {
     const byUser = new Map();
@@ -88,7 +84,7 @@ export function createViews(account, mirror, sending) {
   return {
     /** Each chat is `{user, last, at, unread, draft}`. */
     async list() {
-      const [all, friendIds] = await Promise.all([atOnce(summaries), people.friendIds()]);
+      const [all, friendIds] = await Promise.all([db.read(summaries), people.friendIds()]);
       const chats = all
         .map((chat) => (friendIds.has(chat.user.id) ? chat : { ...chat, draft: null }))
         .filter(({ last, draft }) => last || draft);
@@ -98,7 +94,7 @@ export function createViews(account, mirror, sending) {
     /** Oldest first, from the time `from`, or else the newest page. */
     async conversation(userId, from) {
       const stranger = await isStranger(userId);
-      return atOnce(async (tx) => {
+      return db.read(async (tx) => {
         const thread = await threadWith(tx, userId);
         const { sent, hasEarlier } = await history(tx, thread, from);
         const unsent = (await sending.unsent(tx)).filter((message) => message.userId === userId);

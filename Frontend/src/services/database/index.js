@@ -1,6 +1,7 @@
 import pLimit from 'p-limit';
 import { AppError, cancelledError } from '../errors.js';
 import { MIGRATIONS } from './migrations/index.js';
+import { createStatements } from './statements.js';
 
 /**
  * Opens an account's SQLite database. There is one connection, so every statement waits in one
@@ -11,11 +12,7 @@ export async function openDatabase({ device, name, changes }) {
   const inTurn = pLimit(1);
   let closed = false;
 
-  const tx = {
-    run: (sql, params = []) => connection.run(sql, params),
-    all: (sql, params = []) => connection.all(sql, params),
-    get: async (sql, params) => (await tx.all(sql, params))[0] ?? null,
-  };
+  const { tx, changeCount, forgetTables } = createStatements(connection);
 
   async function transact(work) {
     await connection.exec('BEGIN IMMEDIATE');
@@ -24,6 +21,7 @@ export async function openDatabase({ device, name, changes }) {
       await connection.exec('COMMIT');
       return result;
     } catch (error) {
+      forgetTables();
       // On a full disk SQLite has already rolled back, and refuses to do it twice.
       await Promise.allSettled([connection.exec('ROLLBACK')]);
       throw error;
@@ -57,11 +55,26 @@ export async function openDatabase({ device, name, changes }) {
   return {
     all: (sql, params) => queued(() => tx.all(sql, params)),
     get: (sql, params) => queued(() => tx.get(sql, params)),
+    table: (name) => queued(() => tx.table(name)),
 
-    /** Runs `work` in one transaction, then announces the topics that it changed. */
+    /** Runs several reads with no write between them. */
+    read: (work) => queued(() => work(tx)),
+
+    /**
+     * Runs `work` in one transaction. If that changed any row, it then announces the topics, and any
+     * that `work` added with `tx.announce`.
+     */
     async write(topics, work) {
-      const result = await queued(() => transact(work));
-      for (const topic of topics) changes.emit(topic);
+      const changed = new Set(topics);
+      const result = await queued(async () => {
+        const before = changeCount();
+        const outcome = await transact(() =>
+          work({ ...tx, announce: (topic) => changed.add(topic) }),
+        );
+        if (changeCount() === before) changed.clear();
+        return outcome;
+      });
+      for (const topic of changed) changes.emit(topic);
       return result;
     },
 

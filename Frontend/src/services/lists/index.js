@@ -1,20 +1,31 @@
 import { createList } from './list.js';
 import { sourceOf } from './sources.js';
 
+/** Announced when a list must be read again though no row has changed. */
+export const topicOf = ({ list, ownerId }) => `list:${list}:${ownerId ?? ''}`;
+
 /** The paged lists of posts. Each is named by `{list, ownerId?}`. */
 export function createLists(account) {
   const opened = new Map();
 
   function listOf(name) {
-    const key = `${name.list}:${name.ownerId ?? ''}`;
-    if (!opened.has(key)) opened.set(key, createList(account, sourceOf(name, account.id)));
-    return opened.get(key);
+    const topic = topicOf(name);
+    if (!opened.has(topic)) {
+      const announce = () => account.changes.emit(topic);
+      opened.set(topic, createList(account, sourceOf(name, account.id), announce));
+    }
+    return opened.get(topic);
   }
 
   /** The feed is fetched at once. Any other list is fetched when a screen next reads it. */
-  function lookAgain() {
+  async function lookAgain() {
+    const feed = listOf({ list: 'feed' });
     for (const list of opened.values()) list.markStale();
-    return listOf({ list: 'feed' }).freshen();
+    try {
+      await feed.freshen();
+    } finally {
+      for (const [topic, list] of opened) if (list !== feed) account.changes.emit(topic);
+    }
   }
 
   return {

@@ -11,13 +11,14 @@ const ON_SERVER = ['shared', 'received'];
  * One list of posts. It is always read from the phone. A late share can land at any depth, so
  * nothing fetched stays fresh past a hint: each stretch is fetched again when the reader nears it.
  */
-export function createList(account, source) {
+export function createList(account, source, announce) {
   let size = PAGE;
   let fetched = [];
   let readerAt = null;
   let due = true;
   let answered = false;
   let shown = [];
+  let told = null;
 
   async function readWindow() {
     const pendingSaves = await account.posts.pendingSaves();
@@ -38,6 +39,16 @@ export function createList(account, source) {
     const edge = shown.length > size ? shown.at(-1).place : BOTTOM;
     const reached = fetchedDownTo(fetched, from);
     return reached > (shown[index + MARGIN]?.place ?? edge) ? reached : null;
+  }
+
+  /** What a screen is told besides the rows. A fetch can change it without changing any of them. */
+  function extent() {
+    const { online } = account.connection;
+    const lastPlace = shown.at(-1)?.place ?? TOP;
+    return {
+      hasMore: shown.length > size || (online && fetchedDownTo(fetched, lastPlace) !== BOTTOM),
+      settled: answered || !online,
+    };
   }
 
   async function fetchBelow(top) {
@@ -61,10 +72,9 @@ export function createList(account, source) {
         await readWindow();
       }
     } finally {
-      if (!answered) {
-        answered = true;
-        account.changes.emit('posts');
-      }
+      answered = true;
+      const { hasMore, settled } = extent();
+      if (hasMore !== told?.hasMore || settled !== told?.settled) announce();
     }
   });
 
@@ -82,14 +92,9 @@ export function createList(account, source) {
     async read() {
       const { rows, pendingSaves } = await readWindow();
       const posts = await account.posts.present(rows.slice(0, size), pendingSaves);
-      const { online } = account.connection;
       if (due) freshenQuietly();
-      const lastPlace = rows.at(-1)?.list_place ?? TOP;
-      return {
-        posts,
-        hasMore: rows.length > size || (online && fetchedDownTo(fetched, lastPlace) !== BOTTOM),
-        settled: answered || !online,
-      };
+      told = extent();
+      return { posts, ...told };
     },
 
     async reach(postId) {
@@ -100,7 +105,7 @@ export function createList(account, source) {
     async loadMore() {
       readerAt = shown.slice(0, size).at(-1)?.id ?? null;
       if (shown.length >= size) size += PAGE;
-      account.changes.emit('posts');
+      announce();
       await readWindow();
       await freshenQuietly();
     },

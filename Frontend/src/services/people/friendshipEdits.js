@@ -7,6 +7,8 @@ import { ACCEPT, BLOCK, CANCEL, DECLINE, REQUEST, UNFRIEND } from './kinds.js';
 
 const withoutTie = (ties, { id }) => ties.filter((tie) => tie.id !== id);
 const withoutPerson = (ties, { userId }) => ties.filter((tie) => tie.userId !== userId);
+const withoutFriend = (ties, { userId }) =>
+  ties.filter((tie) => tie.userId !== userId || tie.list !== 'friends');
 
 function withRequest(ties, request) {
   const tie = { list: 'outgoing', ...request };
@@ -27,6 +29,6 @@ export const FRIENDSHIP_EDITS = {
   [ACCEPT]: withAccepted,
   [DECLINE]: withoutTie,
   [CANCEL]: withoutTie,
-  [UNFRIEND]: withoutTie,
+  [UNFRIEND]: withoutFriend,
   [BLOCK]: withoutPerson,
 };

@@ -13,9 +13,14 @@ export function createFriendships(account) {
 
   const ties = createSnapshot(account, {
     path: '/friendships',
-    topics: ['people', 'users'],
+    topics: ['people'],
     edits: FRIENDSHIP_EDITS,
-    async fromReply(body, tx) {
+    async fromReply(body, tx, before) {
+      const friendIds = new Set(body.friends.map(({ user }) => user.id));
+      for (const { list, userId } of before) {
+        if (list !== 'friends' || friendIds.has(userId)) continue;
+        await account.sharing.confirmDropped(tx, userId);
+      }
       const entries = LISTS.flatMap((list) => body[list].map((entry) => ({ ...entry, list })));
       await users.remember(
         tx,
@@ -25,12 +30,26 @@ export function createFriendships(account) {
     },
   });
 
+  /** The member unfriended a person, so a friendship that was remade on another phone ends too. */
+  async function endFriendship({ id, userId }, config) {
+    try {
+      await api.delete(`/friendships/${id}`, config);
+    } catch (error) {
+      // The key is spent only if an earlier try, whose reply was lost, ended the remade one.
+      if (error.code === 'idempotency_key_reused') return;
+      ignoreMissing(error);
+      const { friends } = await api.get('/friendships');
+      const remade = friends.find(({ user }) => user.id === userId);
+      if (remade) await api.delete(`/friendships/${remade.id}`, config).catch(ignoreMissing);
+    }
+  }
+
   const answer = (id, state, config) => api.patch(`/friendships/${id}`, { state }, config);
   const senders = {
     [ACCEPT]: ({ id }, config) => answer(id, 'accepted', config),
     [DECLINE]: ({ id }, config) => answer(id, 'declined', config).catch(ignoreMissing),
     [CANCEL]: ({ id }, config) => answer(id, 'cancelled', config).catch(ignoreMissing),
-    [UNFRIEND]: ({ id }, config) => api.delete(`/friendships/${id}`, config).catch(ignoreMissing),
+    [UNFRIEND]: endFriendship,
   };
   for (const [kind, send] of Object.entries(senders)) {
     outbox.define(kind, {

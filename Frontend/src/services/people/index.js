@@ -9,7 +9,7 @@ const ROWLESS = [DECLINE, CANCEL, UNFRIEND, BLOCK, UNBLOCK, MUTE, UNMUTE];
 
 /** The member's friends, requests, blocks and mutes. */
 export function createPeople(account) {
-  const { api, db, outbox, users } = account;
+  const { api, outbox, users } = account;
   const { ties, ...friendships } = createFriendships(account);
   const blocks = createBlocks(account, ties);
   const mutes = createMutes(account);
@@ -18,12 +18,13 @@ export function createPeople(account) {
   /** Null when there is no such person, which is also how someone who has blocked us looks. */
   async function fetchUser(path, params) {
     const user = await api.get(path, { params }).catch(ignoreMissing);
-    if (user) await db.write(['users'], (tx) => users.remember(tx, [user]));
+    if (user) await users.lookAt(user);
     return user ?? null;
   }
 
   return {
     ...friendships,
+    isKnown: ties.isKnown,
     block: blocks.add,
     unblock: blocks.lift,
     blocked: blocks.list,

@@ -10,8 +10,10 @@ export function createSnapshot(account, { path, topics, empty = [], fromReply, e
   /** A refresh came in while a write awaited its reply, so it may be newer than that write. */
   let overtaken = false;
 
+  const stored = async (tx) => (await tx.table('snapshots')).find((row) => row.path === path);
+
   async function load(tx) {
-    const row = await tx.get('SELECT value FROM snapshots WHERE path = ?', [path]);
+    const row = await stored(tx);
     return row ? JSON.parse(row.value) : empty;
   }
 
@@ -26,7 +28,7 @@ export function createSnapshot(account, { path, topics, empty = [], fromReply, e
 
   const refresh = () =>
     sync.fetch(path, undefined, topics, async (tx, body) => {
-      await save(tx, await fromReply(body, tx));
+      await save(tx, await fromReply(body, tx, await load(tx)));
       overtaken = (await queuedEdits(tx)).length > 0;
     });
 
@@ -36,7 +38,7 @@ export function createSnapshot(account, { path, topics, empty = [], fromReply, e
     forget: (tx) => tx.run('DELETE FROM snapshots WHERE path = ?', [path]),
 
     /** False until the server has been heard from, so that "not yet" is not shown as "none". */
-    isKnown: async () => Boolean(await db.get('SELECT 1 FROM snapshots WHERE path = ?', [path])),
+    isKnown: async () => Boolean(await stored(db)),
 
     /** The value as it will be once the outbox is sent. */
     async read(tx = db) {

@@ -57,7 +57,7 @@ export function createPosts(account) {
     },
 
     start() {
-      account.sync.on('posts', mirror.dropRevoked);
+      mirror.watchAccess();
       account.background(originals.removeDiscarded());
     },
 

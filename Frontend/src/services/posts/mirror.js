@@ -1,19 +1,17 @@
 import pLimit from 'p-limit';
 import { cursorAt } from '@alcove/common/cursor.js';
-import { LIMITS } from '@alcove/common/limits.js';
 import { IN_LIST } from '../database/sql.js';
 import { ignoreMissing } from '../errors.js';
 import { openManifest } from '../media/manifest.js';
-import { detachFromServer, findOwnByItems, updatePost } from './rows.js';
-
-/** In these states the server has the last word. In the others, one of our own writes is on its way. */
-const SETTLED = "state IN ('shared', 'received')";
+import { createAccessChecks } from './access.js';
+import { findOwnByItems, updatePost } from './rows.js';
 
 /** Keeps the phone's copies of server posts: stores what arrives, and drops what is taken back. */
 export function createMirror(account) {
-  const { db, api } = account;
+  const { api } = account;
   // A page that was read before a revocation must be stored before the check that follows it.
   const inTurn = pLimit(1);
+  const checks = createAccessChecks(account, inTurn);
 
   async function openItems(post, key) {
     const items = await openManifest(
@@ -74,6 +72,7 @@ export function createMirror(account) {
 
   async function store(tx, { posts, keys }) {
     const people = posts.flatMap((post) => (post.via ? [post.owner, post.via] : [post.owner]));
+    checks.vouchFor(posts);
     await account.users.remember(tx, people);
     const rows = await tx.all(`SELECT * FROM posts WHERE server_id ${IN_LIST}`, [
       JSON.stringify(posts.map((post) => post.id)),
@@ -83,31 +82,6 @@ export function createMirror(account) {
       const row = known.get(post.id);
       await (row ? refresh(tx, post, keys[post.id], row) : insert(tx, post, keys[post.id]));
     }
-  }
-
-  async function drop(serverIds) {
-    const list = [JSON.stringify(serverIds)];
-    const gone = `FROM posts WHERE server_id ${IN_LIST} AND ${SETTLED}`;
-    await db.write(['posts'], async (tx) => {
-      await tx.run(`DELETE ${gone} AND NOT original`, list);
-      for (const row of await tx.all(`SELECT * ${gone} AND original`, list)) {
-        await detachFromServer(tx, row);
-      }
-    });
-    await account.media.sweep();
-  }
-
-  async function heldIds() {
-    const { held } = await db.get(
-      `SELECT json_group_array(server_id) AS held FROM posts WHERE ${SETTLED}`,
-    );
-    return JSON.parse(held);
-  }
-
-  async function dropRevokedAmong(ids) {
-    const visible = new Set((await api.post('/posts/visible', { ids })).ids);
-    const revoked = ids.filter((id) => !visible.has(id));
-    if (revoked.length) await drop(revoked);
   }
 
   return {
@@ -128,16 +102,6 @@ export function createMirror(account) {
         );
       }).catch(ignoreMissing),
 
-    /** Asks about every post held, however deep, and removes those whose access has ended. */
-    async dropRevoked() {
-      let unchecked;
-      async function checkSome() {
-        unchecked ??= await heldIds();
-        if (unchecked.length) await dropRevokedAmong(unchecked.splice(0, LIMITS.visibleIds));
-      }
-      // Each call takes a turn of its own, so that a page need not wait for a long history.
-      do await inTurn(checkSome);
-      while (unchecked.length);
-    },
+    watchAccess: checks.start,
   };
 }

@@ -1,9 +1,11 @@
 import { EVENTS } from '@alcove/common/names.js';
 import { IN_LIST } from '../database/sql.js';
 import { ignoreMissing } from '../errors.js';
+import { paced } from '../pacing.js';
 import { findPost } from '../posts/rows.js';
 
 const KIND = 'post.screenshot';
+const RECHECK_GAP_MS_PER_POST = 5000;
 
 /** Reports screenshots of other people's posts, and keeps who took one of one's own. */
 export function createScreenshots(account) {
@@ -39,8 +41,33 @@ export function createScreenshots(account) {
     account.notice(`${viewer.displayName} took a screenshot of your post.`, 'caution');
   }
 
+  const fetch = ({ id, server_id: serverId }) =>
+    account.sync.fetch(`/posts/${serverId}/screenshots`, undefined, ['posts'], async (tx, body) => {
+      await tx.run('DELETE FROM screenshots WHERE post_id = ?', [id]);
+      await store(tx, serverId, body.screenshots);
+    });
+
+  let rechecked = 0;
+
+  /** Of a viewer who is not a friend, only the post's own list tells that their account has gone. */
+  async function recheckStrangers() {
+    const rows = await db.all(
+      `SELECT DISTINCT id, server_id FROM screenshots CROSS JOIN posts ON id = post_id
+       WHERE user_id NOT ${IN_LIST}`,
+      [JSON.stringify([...(await account.people.friendIds())])],
+    );
+    rechecked = rows.length;
+    for (const row of rows) await fetch(row).catch(ignoreMissing);
+    if (rows.length) account.users.forgetUnused();
+  }
+
   return {
     start() {
+      const { sync, changes } = account;
+      const gapMs = () => rechecked * RECHECK_GAP_MS_PER_POST;
+      const recheck = paced(account, sync.persistent(recheckStrangers), gapMs);
+      sync.on('people', async () => recheck());
+      changes.on('people', recheck);
       account.connection.on(EVENTS.screenshotNew, (event) => account.background(receive(event)));
     },
 
@@ -57,16 +84,7 @@ export function createScreenshots(account) {
         }
       }),
 
-    fetch: ({ id, server_id: serverId }) =>
-      account.sync.fetch(
-        `/posts/${serverId}/screenshots`,
-        undefined,
-        ['posts'],
-        async (tx, body) => {
-          await tx.run('DELETE FROM screenshots WHERE post_id = ?', [id]);
-          await store(tx, serverId, body.screenshots);
-        },
-      ),
+    fetch,
 
     /** Maps each viewer to the time of their last screenshot. */
     async takenOf(tx, row) {

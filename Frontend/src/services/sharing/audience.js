@@ -6,7 +6,10 @@ import { findPost, updatePost } from '../posts/rows.js';
 /** Who can see one's own post: what the server confirmed, under what is still queued. */
 export function createAudience(account, narrowing) {
   const { db } = account;
-  const fresh = new Set();
+  /** For each post, the count of `edits` when its audience was last asked for. */
+  const fresh = new Map();
+  // A late answer to one of our own edits may undo here what another phone has done since.
+  const edits = () => account.sync.landed(['posts']);
   const refreshers = new Map();
 
   function fetchShares({ id, server_id: serverId }) {
@@ -31,7 +34,7 @@ export function createAudience(account, narrowing) {
     const fetchBoth = () =>
       Promise.all([fetchShares(row), account.screenshots.fetch(row)]).catch(ignoreMissing);
     if (!refreshers.has(serverId)) refreshers.set(serverId, account.sync.persistent(fetchBoth));
-    fresh.add(serverId);
+    fresh.set(serverId, edits());
     return refreshers.get(serverId)();
   }
 
@@ -59,14 +62,18 @@ export function createAudience(account, narrowing) {
   }
 
   return {
-    markStale: () => fresh.clear(),
+    markStale() {
+      fresh.clear();
+      account.changes.emit('audiences');
+    },
 
     /** Reads from the phone at once, and asks the server behind it if a hint has come since. */
     audience: (postId) =>
-      db.write([], async (tx) => {
+      db.read(async (tx) => {
         const row = await findPost(tx, postId);
         if (!row || row.state === 'received') return { recipients: [], otherScreenshots: [] };
-        if (row.state === 'shared' && !fresh.has(row.server_id)) account.background(refresh(row));
+        const isStale = fresh.get(row.server_id) !== edits();
+        if (row.state === 'shared' && isStale) account.background(refresh(row));
         const recipients = await recipientsOf(tx, row);
         const taken = await account.screenshots.takenOf(tx, row);
         const users = await account.users.byIds([...recipients.keys(), ...taken.keys()], tx);

@@ -69,8 +69,6 @@ export function createSharing(account) {
 
     start() {
       account.sync.on('posts', async () => markStale());
-      // A late answer to one of our own edits may undo here what another phone has done since.
-      account.changes.on('outbox', markStale);
       lane.start();
     },
 
@@ -136,7 +134,7 @@ export function createSharing(account) {
       account.background(account.media.sweep());
     },
 
-    /** The person's shares stay listed until the server has confirmed the unfriend or block. */
+    /** The person's shares stay listed until the server says that the friendship has ended. */
     confirmDropped: (tx, userId) => tx.run('DELETE FROM shares WHERE user_id = ?', [userId]),
 
     /** Names the posts that are still being fetched so that they can be made private. */

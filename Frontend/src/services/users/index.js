@@ -1,13 +1,17 @@
 import { IN_LIST } from '../database/sql.js';
 import { createAvatars } from './avatars.js';
+import { createForgetting } from './forgetting.js';
 
 /** The one cache of people's names, pictures and badges, so that a change shows everywhere. */
 export function createUsers(account) {
   const { db } = account;
+  const avatars = createAvatars(account);
+  const forgetting = createForgetting(account, avatars);
 
   /** Merges by field, because the person in an outgoing request comes with only a few. */
-  const remember = (tx, users) =>
-    tx.run(
+  async function remember(tx, users) {
+    if (!users.length) return;
+    const { changes } = await tx.run(
       `INSERT INTO users SELECT value ->> 'id', value FROM json_each(?) WHERE true
        ON CONFLICT DO UPDATE SET profile = iif(
          excluded.profile ->> 'displayName' IS NULL,
@@ -16,6 +20,8 @@ export function createUsers(account) {
        ) WHERE profile <> excluded.profile`,
       [JSON.stringify(users)],
     );
+    if (changes) tx.announce('users');
+  }
 
   async function byIds(ids, tx = db) {
     const rows = await tx.all(`SELECT * FROM users WHERE id ${IN_LIST}`, [
@@ -28,9 +34,17 @@ export function createUsers(account) {
     remember,
     byIds,
     get: async (id, tx) => (await byIds([id], tx)).get(id) ?? null,
-    avatar: createAvatars(account),
+    avatar: avatars.uriOf,
+    forgetUnused: forgetting.forgetUnused,
+
+    /** Remembers someone whom the member has looked up, though nothing stored may name them. */
+    lookAt(user) {
+      forgetting.spare(user.id);
+      return db.write([], (tx) => remember(tx, [user]));
+    },
 
     start() {
+      forgetting.start();
       account.sync.on('people', async () => account.setMe(await account.api.get('/users/me')));
     },
 

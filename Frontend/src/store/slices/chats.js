@@ -1,5 +1,7 @@
 import { areaSlice } from '../areaSlice.js';
 
+const THREADS = ['chats', 'threads'];
+
 export const {
   useChatListQuery,
   useUnreadCountQuery,
@@ -13,11 +15,14 @@ export const {
   useRetryMessageMutation,
   useDiscardMessageMutation,
 } = areaSlice(({ live, action }) => ({
-  chatList: live(['chats', 'chatDrafts', 'people', 'users'], ({ chats }) => chats.list()),
-  unreadCount: live(['chats'], ({ chats }) => chats.unreadCount()),
-  refreshChats: action(async ({ sync }) => void (await sync.run('chats'))),
+  // It lies under every open chat, and reading all of it at each key would slow the typing.
+  chatList: live([...THREADS, 'chatDrafts', 'people', 'users'], ({ chats }) => chats.list(), {
+    unhurried: true,
+  }),
+  unreadCount: live(THREADS, ({ chats }) => chats.unreadCount()),
+  refreshChats: action(async ({ chats }) => void (await chats.refresh())),
 
-  conversation: live(['chats', 'people'], ({ chats }, { userId, from }) =>
+  conversation: live([...THREADS, 'people'], ({ chats }, { userId, from }) =>
     chats.conversation(userId, from),
   ),
   reachBack: action(({ chats }, { userId, from }) => chats.reachBack(userId, from), {

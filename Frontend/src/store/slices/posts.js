@@ -1,3 +1,4 @@
+import { topicOf } from '../../services/lists/index.js';
 import { areaSlice } from '../areaSlice.js';
 
 export const {
@@ -19,7 +20,10 @@ export const {
   useMakePrivateMutation,
   useDeletePostMutation,
 } = areaSlice(({ live, remote, action }) => ({
-  postList: live(['posts', 'people', 'users', 'online'], ({ lists }, name) => lists.read(name)),
+  postList: live(
+    (name) => [topicOf(name), 'posts', 'people', 'users', 'online'],
+    ({ lists }, name) => lists.read(name),
+  ),
   loadMorePosts: action(({ lists }, name) => lists.loadMore(name)),
   refreshPosts: action(({ lists }, name) => lists.refresh(name)),
   reachPost: action(({ lists }, place) => lists.reach(place)),
@@ -29,7 +33,9 @@ export const {
   savePost: action(({ posts }, change) => posts.setSaved(change)),
   reportScreenshot: action(({ screenshots }, ids) => screenshots.report(ids)),
 
-  audience: live(['posts', 'users'], ({ sharing }, id) => sharing.audience(id)),
+  audience: live(['audiences', 'posts', 'people', 'users'], ({ sharing }, id) =>
+    sharing.audience(id),
+  ),
   uploadProgress: live(['progress'], ({ sharing }, id) => sharing.progress(id)),
   linkedPostCount: remote(({ sharing }) => sharing.linkedPostCount()),
   sharePost: action(({ sharing }, change) => sharing.share(change)),
