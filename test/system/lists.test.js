@@ -143,8 +143,10 @@ describe('lists of posts', () => {
     await maya.api.ok.delete(`/posts/${post.serverId}/shares/${jonas.id}`);
     await eventually(() => jonas.line.frames.some(({ event }) => event === 'sync.hint'));
     page.release();
-    await eventually(() => jonas.line.calls(/^GET \/feed/).length);
-    assert.equal(await jonas.account.posts.get(post.serverId), null);
+    await eventually(() =>
+      jonas.line.calls(/visible/).some(({ body }) => body.includes(post.serverId)),
+    );
+    await eventually(async () => !(await jonas.account.posts.get(post.serverId)));
   });
 
   test('a save shows as pending, reaches the other phone, and is undone if refused', async () => {
