@@ -85,9 +85,9 @@ describe('lists of posts', () => {
     );
     const checks = [1, 2, 3].map(() => jonas.line.holdNextReply(/visible/));
     const post = await maya.publish('Hello', [jonas]);
-    for (const check of checks.slice(0, 2)) check.release();
-    await checks[2].reached;
-    assert.ok(await jonas.account.posts.get(post.serverId));
+    await Promise.all(checks.map(({ reached }) => reached));
+    await jonas.reaches(post.serverId, 'received');
+    for (const check of checks) check.release();
   });
 
   test('a list that could not be fetched is asked for again', async () => {
