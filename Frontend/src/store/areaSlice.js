@@ -1,4 +1,6 @@
 import { createApi, fakeBaseQuery } from '@reduxjs/toolkit/query/react';
+import { useCallback } from 'react';
+import { useDispatch } from 'react-redux';
 import { coalesce } from '../services/coalesce.js';
 import { asAppError, cancelledError } from '../services/errors.js';
 import { rest } from '../services/pacing.js';
@@ -102,3 +104,14 @@ export const areaSlice = (declare) =>
           build.mutation({ queryFn: calling(run, { toast: !quiet }) }),
       }),
   });
+
+/**
+ * The hook of an action that runs at each key or scroll step. It gives only the trigger, so the
+ * caller is not drawn again as each run begins and ends.
+ */
+export const triggerOnly = (name) =>
+  function useTrigger() {
+    const dispatch = useDispatch();
+    const { initiate } = screenData.endpoints[name];
+    return [useCallback((arg) => dispatch(initiate(arg, { track: false })), [dispatch, initiate])];
+  };

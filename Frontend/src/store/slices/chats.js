@@ -1,4 +1,4 @@
-import { areaSlice } from '../areaSlice.js';
+import { areaSlice, triggerOnly } from '../areaSlice.js';
 
 const THREADS = ['chats', 'threads'];
 
@@ -8,9 +8,7 @@ export const {
   useRefreshChatsMutation,
   useConversationQuery,
   useReachBackMutation,
-  useMarkReadMutation,
   useChatDraftQuery,
-  useKeepChatDraftMutation,
   useSendMessageMutation,
   useRetryMessageMutation,
   useDiscardMessageMutation,
@@ -36,3 +34,6 @@ export const {
   retryMessage: action(({ chats }, id) => chats.retry(id)),
   discardMessage: action(({ chats }, id) => chats.discard(id)),
 }));
+
+export const useMarkReadMutation = triggerOnly('markRead');
+export const useKeepChatDraftMutation = triggerOnly('keepChatDraft');

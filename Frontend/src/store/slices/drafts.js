@@ -1,9 +1,8 @@
-import { areaSlice } from '../areaSlice.js';
+import { areaSlice, triggerOnly } from '../areaSlice.js';
 
 export const {
   useDraftQuery,
   useRecordingQuery,
-  useSetDraftTextMutation,
   useTakePhotoMutation,
   usePickMediaMutation,
   useRecordVideoMutation,
@@ -30,3 +29,5 @@ export const {
   discardDraft: build.action(({ drafts }) => drafts.discard()),
   saveDraft: build.action(({ drafts }) => drafts.save()),
 }));
+
+export const useSetDraftTextMutation = triggerOnly('setDraftText');

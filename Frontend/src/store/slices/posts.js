@@ -1,11 +1,9 @@
 import { topicOf } from '../../services/lists/index.js';
-import { areaSlice } from '../areaSlice.js';
+import { areaSlice, triggerOnly } from '../areaSlice.js';
 
 export const {
   usePostListQuery,
-  useLoadMorePostsMutation,
   useRefreshPostsMutation,
-  useReachPostMutation,
   usePostQuery,
   useOpenPostMutation,
   useSavePostMutation,
@@ -45,3 +43,6 @@ export const {
   makePrivate: action(({ sharing }, id) => sharing.makePrivate(id)),
   deletePost: action(({ sharing }, id) => sharing.remove(id)),
 }));
+
+export const useLoadMorePostsMutation = triggerOnly('loadMorePosts');
+export const useReachPostMutation = triggerOnly('reachPost');
