@@ -61,10 +61,14 @@ test('a group lists its own people first, and a tick moves no row', async () => 
 });
 
 test('groups are listed by name', async () => {
-  const groups = ['Work', 'climbing', 'Family'].map((name) => ({ id: name, name, memberIds: [] }));
+  const groups = ['Year 10', 'climbing', 'Year 9', 'Family'].map((name) => ({
+    id: name,
+    name,
+    memberIds: [],
+  }));
   open(GroupsScreen, { groups });
   const rows = await screen.findAllByHintText('0 friends');
-  expect(labelsOf(rows)).toEqual(['climbing', 'Family', 'Work']);
+  expect(labelsOf(rows)).toEqual(['climbing', 'Family', 'Year 9', 'Year 10']);
 });
 
 test('a long queue of changes names three and counts the rest', async () => {

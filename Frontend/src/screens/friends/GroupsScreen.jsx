@@ -23,7 +23,8 @@ import { space } from '../../utils/theme.js';
 
 const AT_LIMIT = `You can have up to ${LIMITS.groupsPerMember} groups. Delete one to make another.`;
 
-const alphabetically = (one, other) => one.name.localeCompare(other.name);
+const alphabetically = (one, other) =>
+  one.name.localeCompare(other.name, undefined, { numeric: true });
 
 export function GroupsScreen({ navigation }) {
   const query = useGroupsQuery();
