@@ -1,6 +1,7 @@
 import { useNavigation } from '@react-navigation/native';
 import { memo } from 'react';
 import { StyleSheet, useWindowDimensions } from 'react-native';
+import { useNarrow } from '../../hooks/useCramped.js';
 import { nameOf } from '../../utils/names.js';
 import { space } from '../../utils/theme.js';
 import { shortAgo } from '../../utils/time.js';
@@ -20,6 +21,7 @@ function previewOf({ last, unread, draft }) {
 export const ChatRow = memo(function ChatRow({ chat, now }) {
   const navigation = useNavigation();
   const { fontScale } = useWindowDimensions();
+  const narrow = useNarrow();
   const { user, last, at, unread } = chat;
   const [words, tone] = previewOf(chat);
   const preview = words.replace(/\s+/g, ' ');
@@ -34,10 +36,11 @@ export const ChatRow = memo(function ChatRow({ chat, now }) {
     >
       <PersonRow
         user={user}
-        detail={preview}
+        detail={narrow ? `${when} · ${preview}` : preview}
         detailTone={tone}
         lines={Math.round(fontScale)}
-        value={when}
+        value={narrow ? null : when}
+        growth={narrow ? 1.6 : undefined}
         right={<CountBadge count={unread} style={styles.count} />}
       />
     </Card>

@@ -24,6 +24,7 @@ export function IncomingCard({ request, paused }) {
         user={user}
         onPress={() => navigation.navigate('Profile', { userId: user.id })}
         right={<PersonMenuButton user={user} variant="ghost" />}
+        growth={1.6}
         style={styles.withMenu}
       />
       <AnswerButtons request={request} paused={paused} />

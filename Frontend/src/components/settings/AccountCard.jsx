@@ -14,6 +14,7 @@ export function AccountCard(row) {
           label={`Account: ${user.displayName}`}
           detail="Name, photo and sign-in"
           left={<Avatar user={user} uri={uri} size={56} />}
+          growth={1.5}
           {...row}
         />
       </Pending>

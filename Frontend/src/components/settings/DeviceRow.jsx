@@ -1,7 +1,7 @@
 import { differenceInCalendarDays } from 'date-fns/differenceInCalendarDays';
 import Smartphone from 'lucide-react-native/icons/smartphone';
 import { useDialogs } from '../../context/DialogsContext.js';
-import { useCramped } from '../../hooks/useCramped.js';
+import { useNarrow } from '../../hooks/useCramped.js';
 import { useSignOutDeviceMutation } from '../../store/slices/settings.js';
 import { longDate } from '../../utils/time.js';
 import { Chip } from '../common/Chip.jsx';
@@ -19,7 +19,7 @@ function lastUse(time) {
 
 export function DeviceRow({ device }) {
   const { name, isCurrent, pending, signedInAt, lastUsedAt } = device;
-  const cramped = useCramped();
+  const narrow = useNarrow();
   const { confirm } = useDialogs();
   const [signOut] = useSignOutDeviceMutation();
 
@@ -38,7 +38,7 @@ export function DeviceRow({ device }) {
     <Pending pending={pending} label="Signing out…">
       <WithAction action={isCurrent || pending ? null : chip}>
         <ListRow
-          left={cramped ? null : <Disc icon={Smartphone} />}
+          left={narrow ? null : <Disc icon={Smartphone} />}
           title={name}
           detail={isCurrent ? `Since ${longDate(signedInAt)}` : lastUse(lastUsedAt)}
         />

@@ -1,5 +1,6 @@
 import { StyleSheet, View } from 'react-native';
 import Animated, { useAnimatedStyle, withTiming } from 'react-native-reanimated';
+import { useNarrow } from '../../hooks/useCramped.js';
 import { colors, motion, radius, space } from '../../utils/theme.js';
 import { ListRow } from '../common/ListRow.jsx';
 import { Tappable } from '../common/Tappable.jsx';
@@ -7,7 +8,8 @@ import { Tappable } from '../common/Tappable.jsx';
 const TRAVEL = 18;
 
 /** A ListRow that is one switch from edge to edge. */
-export function SwitchRow({ on, onChange, ...row }) {
+export function SwitchRow({ on, onChange, icon, ...row }) {
+  const narrow = useNarrow();
   const slide = useAnimatedStyle(() => ({
     transform: [{ translateX: withTiming(on ? TRAVEL : 0, { duration: motion.quick }) }],
   }));
@@ -25,7 +27,7 @@ export function SwitchRow({ on, onChange, ...row }) {
       aria-checked={on}
       onPress={() => onChange(!on)}
     >
-      <ListRow {...row} right={track} />
+      <ListRow {...row} icon={narrow ? null : icon} right={track} />
     </Tappable>
   );
 }

@@ -38,6 +38,7 @@ function Chat({ userId, navigation }) {
           user={user}
           label={`Profile of ${name}`}
           lines={1}
+          growth={1.4}
           onPress={() => openPerson(navigation, 'Profile', userId)}
         />
       ) : null}
