@@ -30,6 +30,19 @@ describe('lists of posts', () => {
     return (await lists.read(name)).posts;
   }
 
+  test('a list that the server has failed to give says so, and does not pass for empty', async () => {
+    const maya = await world.phone('Maya');
+    await maya.sync();
+    const saved = () => maya.account.lists.read({ list: 'saved' });
+    for (let n = 0; n < 20; n++) maya.line.failNext(/^GET \/saved/, 503);
+    const failed = await eventually(async () => (await saved()).failure && saved());
+    assert.deepEqual([failed.settled, failed.failure.kind], [false, 'busy']);
+
+    maya.line.clearFaults();
+    await maya.account.lists.refresh({ list: 'saved' });
+    assert.deepEqual(await saved(), { posts: [], hasMore: false, settled: true, failure: null });
+  });
+
   test('the feed merges private and received posts by time, then id, across pages', async () => {
     const [sender, member] = await world.members('Maya', 'Jonas');
     await befriend(sender, member);

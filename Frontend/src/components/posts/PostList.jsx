@@ -48,7 +48,7 @@ export function PostList({ list, ownerId, columns = 1, gap, header, empty, rende
   const [loadMore] = useLoadMorePostsMutation();
   const [reach] = useReachPostMutation();
   const [refresh, { isLoading: refreshing }] = useRefreshPostsMutation();
-  const { posts, hasMore, settled } = query.currentData ?? NOT_READ_YET;
+  const { posts, hasMore, settled, failure } = query.currentData ?? NOT_READ_YET;
   const rows = useMemo(() => (posts.length > 0 ? [TOP_GAP, ...posts] : []), [posts]);
 
   const scroller = useRef(null);
@@ -74,6 +74,13 @@ export function PostList({ list, ownerId, columns = 1, gap, header, empty, rende
     if (wantsMore) loadMore(name);
   }, [loadMore, name, wantsMore, posts.length]);
 
+  const whileEmpty = {
+    data: settled ? posts : undefined,
+    error: query.error ?? failure,
+    isFetching: refreshing,
+    refetch: () => (query.error ? query.refetch() : refresh(name)),
+  };
+
   return (
     <List
       ref={scroller}
@@ -95,9 +102,7 @@ export function PostList({ list, ownerId, columns = 1, gap, header, empty, rende
       }
       ListHeaderComponent={header}
       ListHeaderComponentStyle={{ paddingHorizontal: gap / 2 }}
-      ListEmptyComponent={
-        <QueryState query={{ ...query, data: settled ? posts : undefined }}>{empty}</QueryState>
-      }
+      ListEmptyComponent={<QueryState query={whileEmpty}>{empty}</QueryState>}
       ListFooterComponent={
         hasMore && posts.length > 0 ? <Spinner label="Loading older posts" /> : null
       }

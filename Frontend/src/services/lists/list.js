@@ -1,4 +1,5 @@
 import { LIMITS } from '@alcove/common/limits.js';
+import { asAppError } from '../errors.js';
 import { BOTTOM, TOP, fetchedDownTo } from './ranges.js';
 import { readRows, removeAbsent } from './sources.js';
 
@@ -17,6 +18,7 @@ export function createList(account, source, announce) {
   let readerAt = null;
   let due = true;
   let answered = false;
+  let failure = null;
   let shown = [];
   let told = null;
 
@@ -48,6 +50,8 @@ export function createList(account, source, announce) {
     return {
       hasMore: shown.length > size || (online && fetchedDownTo(fetched, lastPlace) !== BOTTOM),
       settled: answered || !online,
+      // Until the server has answered once, a list with no rows is not known to be empty.
+      failure: online && !answered ? failure : null,
     };
   }
 
@@ -71,10 +75,12 @@ export function createList(account, source, announce) {
         await fetchBelow(top);
         await readWindow();
       }
+    } catch (error) {
+      const { kind, message } = asAppError(error);
+      failure = { kind, message };
+      throw error;
     } finally {
-      answered = true;
-      const { hasMore, settled } = extent();
-      if (hasMore !== told?.hasMore || settled !== told?.settled) announce();
+      if (Object.entries(extent()).some(([name, value]) => value !== told?.[name])) announce();
     }
   });
 
