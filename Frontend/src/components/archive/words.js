@@ -1,4 +1,4 @@
-import { counted } from '../../utils/numbers.js';
+import { counted } from '@alcove/common/numbers.js';
 
 export const postCount = (count) => counted(count, 'post');
 

@@ -1,7 +1,7 @@
 import { textLength } from '@alcove/common/text.js';
 import { useState } from 'react';
 import { StyleSheet, TextInput, View } from 'react-native';
-import { grouped } from '../../utils/numbers.js';
+import { grouped } from '@alcove/common/numbers.js';
 import { colors, fonts, fontSizes, radius, sizes, space } from '../../utils/theme.js';
 import { AppText } from './AppText.jsx';
 import { SectionLabel } from './SectionLabel.jsx';

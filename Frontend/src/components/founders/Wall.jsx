@@ -1,7 +1,7 @@
 import CircleAlert from 'lucide-react-native/icons/circle-alert';
 import Star from 'lucide-react-native/icons/star';
 import { StyleSheet } from 'react-native';
-import { grouped } from '../../utils/numbers.js';
+import { grouped } from '@alcove/common/numbers.js';
 import { space } from '../../utils/theme.js';
 import { AppText } from '../common/AppText.jsx';
 import { Button } from '../common/Button.jsx';

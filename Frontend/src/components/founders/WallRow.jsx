@@ -1,6 +1,6 @@
 import { memo } from 'react';
 import { StyleSheet, View } from 'react-native';
-import { grouped } from '../../utils/numbers.js';
+import { grouped } from '@alcove/common/numbers.js';
 import { colors, space } from '../../utils/theme.js';
 import { AppText } from '../common/AppText.jsx';
 import { Avatar } from '../common/Avatar.jsx';

@@ -1,5 +1,5 @@
+import { grouped } from '@alcove/common/numbers.js';
 import { LIMITS } from '@alcove/common/limits.js';
-import { grouped } from '../../utils/numbers.js';
 
 export const ALL_PLACES = grouped(LIMITS.founders);
 

@@ -1,5 +1,5 @@
 import Clock from 'lucide-react-native/icons/clock';
-import { grouped } from '../../utils/numbers.js';
+import { grouped } from '@alcove/common/numbers.js';
 import { Notice } from '../common/Notice.jsx';
 import { useElapsed } from './useElapsed.js';
 

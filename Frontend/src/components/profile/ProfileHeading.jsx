@@ -1,7 +1,7 @@
 import Star from 'lucide-react-native/icons/star';
 import { StyleSheet, View } from 'react-native';
+import { grouped } from '@alcove/common/numbers.js';
 import { nameOf } from '../../utils/names.js';
-import { grouped } from '../../utils/numbers.js';
 import { fonts, space } from '../../utils/theme.js';
 import { AppText } from '../common/AppText.jsx';
 import { Avatar } from '../common/Avatar.jsx';

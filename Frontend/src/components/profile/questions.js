@@ -1,4 +1,4 @@
-import { grouped } from '../../utils/numbers.js';
+import { grouped } from '@alcove/common/numbers.js';
 
 /** For each thing done about a person: what is said first, if anything, and what after. */
 export const QUESTIONS = {

@@ -1,9 +1,9 @@
 import X from 'lucide-react-native/icons/x';
 import { useMemo, useState } from 'react';
 import { StyleSheet, View } from 'react-native';
+import { grouped } from '@alcove/common/numbers.js';
 import { useNow } from '../../hooks/useNow.js';
 import { nameFilter } from '../../utils/names.js';
-import { grouped } from '../../utils/numbers.js';
 import { space, TIGHT_GROWTH } from '../../utils/theme.js';
 import { shortAgo } from '../../utils/time.js';
 import { AppText } from '../common/AppText.jsx';

@@ -1,4 +1,4 @@
-import { counted, grouped } from '../../utils/numbers.js';
+import { counted, grouped } from '@alcove/common/numbers.js';
 
 const NAMED_LINKS = 3;
 

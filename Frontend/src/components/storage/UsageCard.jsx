@@ -1,6 +1,6 @@
 import { StyleSheet, View } from 'react-native';
+import { counted, grouped } from '@alcove/common/numbers.js';
 import { byteSize } from '../../utils/bytes.js';
-import { counted, grouped } from '../../utils/numbers.js';
 import { colors, radius, space } from '../../utils/theme.js';
 import { AppText } from '../common/AppText.jsx';
 import { Card } from '../common/Card.jsx';

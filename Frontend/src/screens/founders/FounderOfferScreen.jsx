@@ -2,6 +2,7 @@ import Info from 'lucide-react-native/icons/info';
 import UsersRound from 'lucide-react-native/icons/users-round';
 import { StyleSheet } from 'react-native';
 import { useSelector } from 'react-redux';
+import { grouped } from '@alcove/common/numbers.js';
 import { Button } from '../../components/common/Button.jsx';
 import { Header } from '../../components/common/Header.jsx';
 import { Notice } from '../../components/common/Notice.jsx';
@@ -16,7 +17,6 @@ import { ALL_PLACES } from '../../components/founders/words.js';
 import { useCramped } from '../../hooks/useCramped.js';
 import { useFounderOfferQuery, usePurchaseProgressQuery } from '../../store/slices/founders.js';
 import { selectMe, selectOnline } from '../../store/slices/session.js';
-import { grouped } from '../../utils/numbers.js';
 import { colors } from '../../utils/theme.js';
 
 const NOT_ON_SALE = 'This version of Alcove cannot take subscriptions. Everything else is free.';
