@@ -50,7 +50,8 @@ export function createServer({ settings, mailer, sms, stores, logStream }) {
 
     const sockets = await createSockets(context);
     context.events = sockets.events;
-    closers.push(sockets.close, () => hooks.run('stop'));
+    // Last of all, even after the database, so that other processes hear of the last commit.
+    closers.unshift(sockets.close);
     context.tasks = await createTaskRunner(context);
     closers.push(context.tasks.stop);
 

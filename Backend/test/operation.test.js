@@ -6,6 +6,7 @@ import { setTimeout as sleep } from 'node:timers/promises';
 import { CHECK_MS } from '../src/core/gaps.js';
 import { readSettings } from '../src/core/settings.js';
 import { createServer } from '../src/server.js';
+import { createChat } from './support/chat.js';
 import {
   assertRefused,
   createClient,
@@ -112,6 +113,25 @@ describe('operation', () => {
     assert.deepEqual(await socket.next('sync.hint', (hint) => !isFullHint(hint)), {
       topics: ['posts'],
     });
+  });
+
+  test('a message that is stored during a shutdown still reaches its recipient', async () => {
+    const closing = await startServer({ beside: server });
+    const { ann, ben, threadId } = await createChat(server);
+    const anns = await createClient(closing.url, ann.token).connect();
+    const bens = await ben.connect();
+    let closed;
+    await server.context.db.transaction(async (tx) => {
+      await tx.run('SELECT FROM threads WHERE id = $1 FOR UPDATE', [threadId]);
+      anns.emit('message.send', { id: 'last', threadId, text: 'Just in time' });
+      await eventually(() =>
+        tx.run('SELECT FROM pg_locks WHERE pg_backend_pid() = ANY(pg_blocking_pids(pid))'),
+      );
+      closed = closing.close();
+      await sleep(300);
+    });
+    await closed;
+    assert.equal((await bens.next('message.new')).text, 'Just in time');
   });
 
   test('a command with no port still reaches phones', async () => {
