@@ -114,6 +114,17 @@ describe('sharing a post', () => {
     }
   });
 
+  test('a text that cannot be sealed fails, and does not hold up an unshare', async () => {
+    const { maya, jonas } = await circle();
+    const earlier = await maya.publish('Earlier', [jonas]);
+    const { drafts, sharing } = maya.account;
+    await drafts.setText({ id: crypto.randomUUID(), text: 'Odd', bgColor: 'no colour' });
+    const { id } = await maya.share(await drafts.save(), [jonas], { wait: false });
+    await sharing.unshare({ postId: earlier.id, userId: jonas.id });
+    assert.match((await maya.reaches(id, 'failed')).error, /can’t be shared/);
+    await eventually(async () => !(await sees(jonas, earlier)));
+  });
+
   test('a recipient who is no longer a friend is skipped, and the owner is told', async () => {
     const { maya, jonas, hop } = await circle();
     const post = await maya.publish('Hello', [jonas, hop]);

@@ -12,17 +12,21 @@ const sharedItem = itemSchema({
   preview: { previewKey: s.optional(uuid) },
 });
 
+export const mediaKeysOf = (items) =>
+  items.flatMap((item) => [item.mediaKey, item.previewKey]).filter(Boolean);
+
 const manifestSchema = s.object({
   version: s.literal(VERSION),
-  items: s.refine(itemsSchema(sharedItem), 'keys', (items) =>
-    areDistinct(items.flatMap((item) => [item.mediaKey, item.previewKey]).filter(Boolean)),
-  ),
+  items: s.refine(itemsSchema(sharedItem), 'keys', (items) => areDistinct(mediaKeysOf(items))),
 });
 
 function checked(manifest) {
   const [error, output] = parse(manifestSchema, manifest);
   if (!error) return output;
-  throw new AppError('unshareable', 'This post holds something that can’t be shared.');
+  // Refused, because the outbox would try anything else for ever.
+  throw new AppError('unshareable', 'This post holds something that can’t be shared.', {
+    kind: 'refused',
+  });
 }
 
 /** Resolves to base64. Refuses items that no recipient could open. */

@@ -1,8 +1,5 @@
-import { sealManifest } from '../media/manifest.js';
+import { mediaKeysOf, sealManifest } from '../media/manifest.js';
 import { detachFromServer, itemsOf, toRecord, updatePost } from '../posts/rows.js';
-
-const mediaKeysOf = (items) =>
-  items.flatMap((item) => [item.mediaKey, item.previewKey]).filter(Boolean);
 
 /** A post with no file has nothing to wait for, so it travels with its audience, in one call. */
 export const hasFiles = (row) => itemsOf(row).some((item) => item.file);
