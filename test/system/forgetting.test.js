@@ -76,4 +76,46 @@ describe('people whom a phone no longer needs', () => {
     await forgets(maya, zelda);
     assert.equal((await maya.account.chats.list()).chats[0].user.displayName, 'Jonas');
   });
+
+  it('shows no post without its author, who is forgotten as it is being read', async () => {
+    let onPostRead;
+    function prepare({ database }) {
+      const { open } = database;
+      database.open = async (name) => {
+        const connection = await open(name);
+        function all(sql, params) {
+          if (/^SELECT \*.* FROM posts/.test(sql)) onPostRead?.();
+          return connection.all(sql, params);
+        }
+        return { ...connection, all };
+      };
+    }
+    const [maya, zelda] = [await world.phone('Maya', { prepare }), await world.phone('Zelda')];
+    const jonas = await world.member('Jonas');
+    await befriend(jonas, maya, zelda);
+    const { serverId } = await zelda.publish('Hello', [jonas], { link: [jonas] });
+    await maya.reaches(serverId, 'received');
+    await maya.sync();
+    await maya.setOnline(false);
+
+    onPostRead = () => {
+      onPostRead = null;
+      maya.account.people.unfriend(jonas.id);
+      maya.account.users.forgetUnused();
+    };
+    assert.deepEqual(await maya.posts(), []);
+  });
+
+  it('lists no friend without a name, who is forgotten as the list is being read', async () => {
+    const [maya, zelda] = [await world.phone('Maya'), await world.member('Zelda')];
+    await befriend(maya, zelda);
+    await maya.sync();
+    const { db, people, users } = maya.account;
+    await db.table('snapshots');
+
+    const listing = people.list();
+    db.write([], (tx) => tx.run("UPDATE snapshots SET value = '[]' WHERE path = '/friendships'"));
+    users.forgetUnused();
+    assert.equal((await listing).friends[0].user.displayName, 'Zelda');
+  });
 });

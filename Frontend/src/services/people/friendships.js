@@ -69,6 +69,13 @@ export function createFriendships(account) {
     await outbox.add(tx, kind, { id: tie.id, userId: tie.userId, name: nameOf(user) });
   }
 
+  /** In one turn, or someone could be forgotten between their tie and their name. */
+  async function namedTies(tx) {
+    const all = await ties.read(tx);
+    const userIds = all.map((tie) => tie.userId);
+    return { all, known: await users.byIds(userIds, tx) };
+  }
+
   const answering = (kind, list) => (id) =>
     db.write(['people'], async (tx) => {
       const tie = (await ties.read(tx)).find((each) => each.id === id);
@@ -82,7 +89,11 @@ export function createFriendships(account) {
 
   return {
     ties,
-    request: createRequests(account, { ties, accept: (tx, tie) => queue(tx, ACCEPT, tie) }),
+    request: createRequests(account, {
+      ties,
+      namedTies,
+      accept: (tx, tie) => queue(tx, ACCEPT, tie),
+    }),
     accept: answering(ACCEPT, 'incoming'),
     decline: answering(DECLINE, 'incoming'),
     cancel: answering(CANCEL, 'outgoing'),
@@ -103,8 +114,7 @@ export function createFriendships(account) {
 
     /** Friends by name, requests newest first. Only a queued request by invite has no `user`. */
     async list() {
-      const [all, settled] = await Promise.all([ties.read(), ties.isKnown()]);
-      const known = await users.byIds(all.map((tie) => tie.userId));
+      const [{ all, known }, settled] = await Promise.all([db.read(namedTies), ties.isKnown()]);
       const [friends, incoming, outgoing] = LISTS.map((list) =>
         all
           .filter((tie) => tie.list === list)

@@ -2,7 +2,7 @@ import { AppError } from '../errors.js';
 import { BLOCK, CANCEL, REQUEST, WORDING } from './kinds.js';
 
 /** Sending a friend request, to a known person, a username or the owner of an invite link. */
-export function createRequests(account, { ties, accept }) {
+export function createRequests(account, { ties, namedTies, accept }) {
   const { api, db, outbox, users } = account;
 
   /** A request that was taken back while it waited must not alert anyone, or cross with theirs. */
@@ -37,11 +37,7 @@ export function createRequests(account, { ties, accept }) {
   });
 
   async function tiesWith(tx, target) {
-    const all = await ties.read(tx);
-    const known = await users.byIds(
-      all.map((tie) => tie.userId),
-      tx,
-    );
+    const { all, known } = await namedTies(tx);
     return all.filter((tie) => {
       const names = { username: known.get(tie.userId)?.username, ...tie };
       return Object.entries(target).some(([field, value]) => value && names[field] === value);

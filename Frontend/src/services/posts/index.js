@@ -13,7 +13,9 @@ export function createPosts(account) {
   /** Shapes rows for the screen. Keys stay behind. */
   async function present(rows, pendingSaves) {
     const users = await account.users.byIds(rows.flatMap((row) => [row.owner_id, row.via_id]));
-    return rows.map((row) => {
+    // A row whose people are forgotten has gone or changed since it was read, and that is announced.
+    const isNamed = (row) => users.has(row.owner_id) && (!row.via_id || users.has(row.via_id));
+    return rows.filter(isNamed).map((row) => {
       const savePending = pendingSaves.has(row.server_id);
       return {
         id: row.id,
@@ -42,7 +44,7 @@ export function createPosts(account) {
     async get(id) {
       const pendingSaves = await saving.pendingSaves();
       const row = await findPost(db, id);
-      return row && (await present([row], pendingSaves))[0];
+      return (row && (await present([row], pendingSaves))[0]) ?? null;
     },
 
     async record(id) {
