@@ -2,6 +2,7 @@ import assert from 'node:assert/strict';
 import { describe, it } from 'node:test';
 import { screenData } from '../../Frontend/src/store/areaSlice.js';
 import { createStore } from '../../Frontend/src/store/index.js';
+import { keepUnchanged } from '../../Frontend/src/store/keepUnchanged.js';
 import '../../Frontend/src/store/slices/chats.js';
 import '../../Frontend/src/store/slices/posts.js';
 import { settlesAs } from '../support/chat.js';
@@ -46,6 +47,11 @@ describe('the store', () => {
     await maya.capture('Second');
     await settlesAs(() => shown('postList', FEED).posts.length, 2);
     assert.equal(shown('postList', FEED).posts[1], first);
+  });
+
+  it('keeps no field that the fresh row lacks', () => {
+    const fresh = { id: 1, pending: undefined };
+    assert.deepEqual(keepUnchanged({ id: 1, reason: 'Refused' }, fresh), fresh);
   });
 
   it('settles an empty list, and keeps open lists, audiences and chats up to date', async () => {

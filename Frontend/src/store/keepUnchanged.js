@@ -4,7 +4,10 @@ const identityOf = (row) => row?.id ?? row?.user?.id;
 
 const isSame = (old, next) => {
   const keys = Object.keys(next);
-  return keys.length === Object.keys(old).length && keys.every((key) => next[key] === old[key]);
+  return (
+    keys.length === Object.keys(old).length &&
+    keys.every((key) => key in old && next[key] === old[key])
+  );
 };
 
 /**
