@@ -1,6 +1,7 @@
 import assert from 'node:assert/strict';
 import { before, describe, it } from 'node:test';
 import { makeHeavy } from '../../bench/app/heavyMember.js';
+import { firstConnection } from '../../dev/node/steps.js';
 import { settlesAs, tell } from '../support/chat.js';
 import { befriend, eventually, worldForSuite } from '../support/index.js';
 
@@ -40,7 +41,7 @@ describe('what a member with years of use pays for each change', () => {
     const run = (sql, params) => maya.account.db.write([], (tx) => tx.run(sql, params));
     await makeHeavy(world, { member: maya, partner: jonas, run }, SIZE);
     await maya.restart();
-    await maya.account.connection.whenOnline();
+    await firstConnection(maya.account);
     await maya.sync();
   });
 
@@ -111,6 +112,32 @@ describe('what a member with years of use pays for each change', () => {
     await tablet.sync();
     for (const post of await Promise.all(sightings)) assert.ok(post);
     assert.ok(await tablet.account.posts.get(serverId));
+  });
+
+  it('does not let a slow page bring back a post that a check has just removed', async () => {
+    const { serverId } = await jonas.publish('Once', [maya]);
+    await maya.reaches(serverId, 'received');
+    await maya.sync();
+    const { api, posts, sync, changes } = maya.account;
+
+    // The check has read its ids, but reaches the server only after the page and the unshare.
+    const { post } = api;
+    let letThrough;
+    const delayed = new Promise((resolve) => (letThrough = resolve));
+    api.post = (...call) => delayed.then(() => post(...call));
+    const page = maya.line.holdNextReply(/^GET \/feed/);
+    const syncing = sync.run('posts');
+    await page.reached;
+    await jonas.api.ok.delete(`/posts/${serverId}/shares/${maya.id}`);
+    api.post = post;
+    letThrough();
+    await settlesAs(() => posts.get(serverId), null);
+
+    const sightings = [];
+    changes.on('posts', () => sightings.push(posts.get(serverId)));
+    page.release();
+    await syncing;
+    assert.deepEqual((await Promise.all(sightings)).filter(Boolean), []);
   });
 
   it('answers a burst of hints with few checks, and misses no revocation in it', async () => {

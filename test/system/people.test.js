@@ -1,5 +1,6 @@
 import assert from 'node:assert/strict';
 import { afterEach, describe, it } from 'node:test';
+import { firstConnection } from '../../dev/node/steps.js';
 import { isDeepStrictEqual } from 'node:util';
 import { nameFilter } from '../../Frontend/src/utils/names.js';
 import { befriend, eventually, worldForSuite } from '../support/index.js';
@@ -197,7 +198,7 @@ describe('friends, blocks and mutes on a phone', () => {
 
     await maya.restart(() => befriend(elsewhere, jonas));
     reply.release();
-    await maya.account.connection.whenOnline();
+    await firstConnection(maya.account);
     await maya.sync();
     assert.equal((await friendships()).length, 1);
     await eventually(async () => (await maya.account.people.friendIds()).has(jonas.id));

@@ -44,8 +44,8 @@ export function createConnection(account, token) {
     open();
   }
 
-  /** Resolves at the next connection or after `ms`; rejects if `signal` or the account ends. */
-  function nextConnection(signal, ms) {
+  /** Resolves at the next connection or after a backoff; rejects if `signal` or the account ends. */
+  function retryPause(attempt, signal) {
     const signals = signal ? [account.signal, signal] : [account.signal];
     return new Promise((resolve, reject) => {
       const finish = () => {
@@ -55,14 +55,12 @@ export function createConnection(account, token) {
         if (signals.some((each) => each.aborted)) reject(cancelledError());
         else resolve();
       };
-      const timer = ms && setTimeout(finish, ms);
+      const timer = setTimeout(finish, backoff(attempt));
       moments.on('connect', finish);
       for (const each of signals) each.addEventListener('abort', finish);
       if (signals.some((each) => each.aborted)) finish();
     });
   }
-
-  const retryPause = (attempt, signal) => nextConnection(signal, backoff(attempt));
 
   // Socket.IO does not retry once the server has said no. HTTP tells whether the token has ended.
   function recoverFromRefusal() {
@@ -129,8 +127,6 @@ export function createConnection(account, token) {
         throw offlineError();
       }
     },
-
-    whenOnline: (signal) => (socket.connected ? Promise.resolve() : nextConnection(signal)),
 
     /** Waits longer for each `attempt`, with jitter, and ends early when the socket connects. */
     retryPause,

@@ -83,15 +83,15 @@ export function createSync(account) {
       });
     },
 
-    /** How many of our own writes have changed these topics. */
+    /** How many times these topics have been outdated. */
     landed,
 
-    /** Tells the fetches under way that one of our own writes has changed these topics. */
+    /** Tells the fetches under way that their replies may predate a change to these topics. */
     outdate(topics) {
       for (const topic of topics) writesLanded.set(topic, landed([topic]) + 1);
     },
 
-    /** Fetches and stores. A reply that may predate one of our own writes is fetched again. */
+    /** Fetches and stores. A reply that was outdated on its way is fetched again. */
     async fetch(path, params, topics, store) {
       for (;;) {
         const before = landed(topics);

@@ -1,6 +1,7 @@
 import pLimit from 'p-limit';
 import { LIMITS } from '@alcove/common/limits.js';
 import { EVENTS } from '@alcove/common/names.js';
+import { allEnded } from '../allEnded.js';
 import { IN_LIST } from '../database/sql.js';
 import { ignoreMissing } from '../errors.js';
 import { UNREAD } from './reading.js';
@@ -139,9 +140,7 @@ export function createMirror(account) {
     const catchUps = behind.map(({ id, fetched_to: since }) =>
       inTurn(() => (since ? fetchSince(id, since) : fetchNewest(id))),
     );
-    // All end before a failure is passed on, so that the next try overlaps none of them.
-    await Promise.allSettled(catchUps);
-    await Promise.all(catchUps);
+    await allEnded(catchUps);
   }
 
   async function receive(message) {

@@ -1,5 +1,6 @@
 import pLimit from 'p-limit';
 import { LIMITS } from '@alcove/common/limits.js';
+import { allEnded } from '../allEnded.js';
 import { IN_LIST } from '../database/sql.js';
 import { paced } from '../pacing.js';
 import { detachFromServer } from './rows.js';
@@ -41,6 +42,8 @@ export function createAccessChecks(account, inTurn) {
       for (const row of await tx.all(`SELECT * ${gone} AND original`, list)) {
         await detachFromServer(tx, row);
       }
+      // A page that is on its way may have been read before the access ended.
+      sync.outdate(['posts']);
     });
     account.users.forgetUnused();
     await account.media.sweep();
@@ -53,9 +56,8 @@ export function createAccessChecks(account, inTurn) {
   }
 
   /**
-   * Only the reading of the ids takes a turn, so that no page waits for a long check. A page that
-   * was read before a revocation is stored by then. A later page is as fresh as the check, and a
-   * post that it brings may have been shared again, so that post is spared.
+   * Only the reading of the ids takes a turn, so that no page waits for a long check. Earlier pages
+   * are stored by then. A post that a later page brings may have been shared again, so it is spared.
    */
   async function check(query) {
     const spared = new Set();
@@ -68,9 +70,7 @@ export function createAccessChecks(account, inTurn) {
       sizes.set(query, ids.length);
       const calls = [];
       while (ids.length) calls.push(dropRevokedAmong(ids.splice(0, LIMITS.visibleIds), spared));
-      // All end before a failure is passed on, so that the next try overlaps none of them.
-      await Promise.allSettled(calls);
-      await Promise.all(calls);
+      await allEnded(calls);
     } finally {
       vouched.delete(spared);
     }
