@@ -1,5 +1,6 @@
 import assert from 'node:assert/strict';
 import { describe, it } from 'node:test';
+import { MUTE } from '../../Frontend/src/services/people/kinds.js';
 import { screenData } from '../../Frontend/src/store/areaSlice.js';
 import { createStore } from '../../Frontend/src/store/index.js';
 import { keepUnchanged } from '../../Frontend/src/store/keepUnchanged.js';
@@ -7,6 +8,7 @@ import '../../Frontend/src/store/slices/chats.js';
 import '../../Frontend/src/store/slices/posts.js';
 import { settlesAs } from '../support/chat.js';
 import { befriend, eventually, worldForSuite } from '../support/index.js';
+import { diskFull } from '../support/sharing.js';
 
 const FEED = { list: 'feed' };
 
@@ -39,6 +41,19 @@ describe('the store', () => {
     assert.equal(shown('postList', FEED), undefined);
   });
 
+  it('shows nothing of a write that was rolled back', async () => {
+    const [maya, jonas] = [await world.phone('Maya'), await world.member('Jonas')];
+    await befriend(maya, jonas);
+    const { db, people, outbox } = maya.account;
+    const failing = db.write(['people'], async (tx) => {
+      await outbox.add(tx, MUTE, { userId: jonas.id });
+      assert.deepEqual([...(await people.hiddenIds(tx)).muted], [jonas.id]);
+      await diskFull();
+    });
+    await assert.rejects(failing, { code: 'disk_full' });
+    assert.deepEqual(await people.muted(), []);
+  });
+
   it('keeps the rows that a new first row has only moved', async () => {
     const maya = await world.phone('Maya');
     const { ask, shown } = storeOf(maya);
@@ -64,6 +79,7 @@ describe('the store', () => {
       posts: [],
       hasMore: false,
       settled: true,
+      failure: null,
     });
 
     const own = await maya.publish('Mine', [jonas]);
