@@ -35,7 +35,7 @@ export async function lockVisible(tx, viewerId, id) {
 export const findOwn = (db, ownerId, id) =>
   db.row('SELECT id FROM posts WHERE id = $2 AND owner_id = $1', [ownerId, id]);
 
-/** Returns the new post with `filesListed`, or null if the id was ever used or cancelled. */
+/** Returns what the caller cannot know of the new post, or null if the id was ever used or cancelled. */
 export const add = (tx, ownerId, { id, createdAt, keyWrapped, manifest, mediaKeys }) =>
   tx.row(
     `WITH fresh AS (
@@ -45,12 +45,14 @@ export const add = (tx, ownerId, { id, createdAt, keyWrapped, manifest, mediaKey
      ), p AS (
        INSERT INTO posts (id, owner_id, created_at, key_wrapped, manifest, media_keys)
        SELECT id, $1, least($3, date_trunc('milliseconds', now())), $4, $5, $6 FROM fresh
-       RETURNING *
+       RETURNING id, created_at, media_keys
      ), files AS (
        INSERT INTO post_media (media_key, post_id) SELECT unnest(media_keys), id FROM p
        ON CONFLICT DO NOTHING RETURNING 1
      )
-     SELECT ${postColumns('NULL')}, (SELECT count(*) FROM files) AS "filesListed" FROM p`,
+     SELECT created_at AS "createdAt", (SELECT card FROM users WHERE id = $1) AS owner,
+            (SELECT count(*) FROM files) AS "filesListed"
+     FROM p`,
     [ownerId, id, createdAt, keyWrapped, manifest, mediaKeys],
   );
 

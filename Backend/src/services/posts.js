@@ -64,7 +64,8 @@ export default function createPosts({ db, events, hooks, services }) {
       }
       // With no files to wait for, it is in the owner's feed at once.
       if (!mediaKeys.length) events.hint(tx, [ownerId], ['posts']);
-      return toPost(ownerId, added);
+      const untouched = { saved: false, via: null, lastScreenshotAt: null };
+      return toPost(ownerId, { ...post, ...added, ...untouched, mediaKeys: mediaKeys.join(' ') });
     },
 
     /** Returns whether the member had such a post. If not, they can never create it. */
