@@ -94,6 +94,8 @@ export async function downloadFile(account, post, file, { path, signal, onSize, 
       await keep(await read(end - offset()), index, end);
       index += 1;
     } while (offset() < Math.min(rangeEnd, total));
+    // A cancel counts until the last piece is written, though all may have arrived long before.
+    if (offset() >= total) await link.wait(Promise.all(storing));
   }
 
   try {
