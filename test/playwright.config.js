@@ -4,6 +4,10 @@ import { launchOptions } from './journeys/support/chromium.js';
 // Workers inherit this, and runs that overlap keep out of each other's results.
 process.env.JOURNEY_RUN ??= String(process.pid);
 
+// A page lives for seconds, too short for optimised code to repay its compiling.
+const NO_OPTIMISERS =
+  '--js-flags=--no-turbofan --no-maglev --no-wasm-tier-up --no-wasm-dynamic-tiering';
+
 export default defineConfig({
   testDir: 'journeys',
   outputDir: `../test-results/${process.env.JOURNEY_RUN}`,
@@ -24,6 +28,6 @@ export default defineConfig({
     locale: 'en-GB',
     actionTimeout: 20_000,
     screenshot: 'only-on-failure',
-    launchOptions,
+    launchOptions: { ...launchOptions, args: [...launchOptions.args, NO_OPTIMISERS] },
   },
 });

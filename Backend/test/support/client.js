@@ -5,7 +5,10 @@ import { io } from 'socket.io-client';
 
 /** Resolves to the first truthy result of `check`. */
 export async function eventually(check, what = String(check)) {
-  for (const deadline = Date.now() + 20_000; Date.now() < deadline; await sleep(10)) {
+  const start = Date.now();
+  // A long wait is checked less often, so as not to slow the work that it waits for.
+  const pause = () => sleep(Math.min(10 + (Date.now() - start) / 10, 100));
+  for (; Date.now() - start < 20_000; await pause()) {
     const result = await check();
     if (result) return result;
   }

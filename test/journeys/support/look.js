@@ -1,7 +1,9 @@
+import { readFileSync } from 'node:fs';
+import { createRequire } from 'node:module';
 import { join } from 'node:path';
 import { expect } from '@playwright/test';
-import axe from 'axe-core';
 
+const AXE = readFileSync(createRequire(import.meta.url).resolve('axe-core/axe.min.js'), 'utf8');
 const HEIGHTS = { 320: 568, 390: 844, 820: 1180 };
 const GRAVE = ['serious', 'critical'];
 
@@ -29,7 +31,7 @@ const untilStill = (page) =>
 
 async function accessFaults(page) {
   // Loading axe costs more than running it, so a page gets it once.
-  if (!(await page.evaluate(() => 'axe' in globalThis))) await page.evaluate(axe.source);
+  if (!(await page.evaluate(() => 'axe' in globalThis))) await page.evaluate(AXE);
   const violations = await page.evaluate(
     async () => (await globalThis.axe.run({ resultTypes: ['violations'] })).violations,
   );
