@@ -4,9 +4,8 @@ import { launchOptions } from './journeys/support/chromium.js';
 // Workers inherit this, and runs that overlap keep out of each other's results.
 process.env.JOURNEY_RUN ??= String(process.pid);
 
-// A page lives for seconds, too short for optimised code to repay its compiling.
-const NO_OPTIMISERS =
-  '--js-flags=--no-turbofan --no-maglev --no-wasm-tier-up --no-wasm-dynamic-tiering';
+// A page lives for seconds, too short for the top tiers of the compilers to repay their work.
+const NO_TOP_TIERS = '--js-flags=--no-turbofan --no-wasm-tier-up --no-wasm-dynamic-tiering';
 
 export default defineConfig({
   testDir: 'journeys',
@@ -28,6 +27,6 @@ export default defineConfig({
     locale: 'en-GB',
     actionTimeout: 20_000,
     screenshot: 'only-on-failure',
-    launchOptions: { ...launchOptions, args: [...launchOptions.args, NO_OPTIMISERS] },
+    launchOptions: { ...launchOptions, args: [...launchOptions.args, NO_TOP_TIERS] },
   },
 });

@@ -13,17 +13,18 @@ import {
 async function touch({ context, page }, ...fingers) {
   const STEPS = 12;
   const session = await context.newCDPSession(page);
-  for (let step = 0; step <= STEPS; step += 1) {
+  function reach(step) {
     const touchPoints = fingers.map(([x, y, toX, toY], id) => ({
       id,
       x: x + ((toX - x) * step) / STEPS,
       y: y + ((toY - y) * step) / STEPS,
     }));
-    await session.send('Input.dispatchTouchEvent', {
-      type: step ? 'touchMove' : 'touchStart',
-      touchPoints,
-    });
+    const type = step ? 'touchMove' : 'touchStart';
+    return session.send('Input.dispatchTouchEvent', { type, touchPoints });
   }
+  // A finger that waited for a busy page before moving would make a long press.
+  await Promise.all([reach(0), reach(1)]);
+  for (let step = 2; step <= STEPS; step += 1) await reach(step);
   await session.send('Input.dispatchTouchEvent', { type: 'touchEnd', touchPoints: [] });
   await session.detach();
 }

@@ -25,7 +25,10 @@ async function adding(phone, tool, act) {
   await chooseTool(phone, tool);
   const before = await draftItems(phone).count();
   await act();
-  await expect(draftItems(phone).nth(before)).toHaveAccessibleName(/(?<!(being|not) stored)$/);
+  // A browser resizes a photo in JavaScript, which is slow for 12 megapixels.
+  await expect(draftItems(phone).nth(before)).toHaveAccessibleName(/(?<!(being|not) stored)$/, {
+    timeout: 45_000,
+  });
 }
 
 /** `colour` is a swatch's name, such as Lagoon. */
