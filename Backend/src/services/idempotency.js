@@ -1,6 +1,6 @@
 import { hash } from 'node:crypto';
+import { allEnded } from '@alcove/common/allEnded.js';
 import { conflict } from '../core/errors.js';
-import { together } from '../core/together.js';
 import * as records from '../repositories/idempotency.js';
 
 /** Thrown to roll back the work of a call that turns out to be a repeat. */
@@ -22,7 +22,7 @@ export default function createIdempotency({ db, vault }) {
 
       async function attempt(tx) {
         // Nearly every key is new, so the work sets off in the same round trip as the claim.
-        const [, reply] = await together([claim(tx), work(tx)]);
+        const [, reply] = await allEnded([claim(tx), work(tx)]);
         if (reply instanceof Error) {
           await records.release(tx, memberId, key);
           return reply;

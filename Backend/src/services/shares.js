@@ -1,5 +1,5 @@
+import { allEnded } from '@alcove/common/allEnded.js';
 import { conflict } from '../core/errors.js';
-import { together } from '../core/together.js';
 import * as posts from '../repositories/posts.js';
 import * as shares from '../repositories/shares.js';
 import * as users from '../repositories/users.js';
@@ -59,7 +59,7 @@ export default function createShares({ db, services }) {
       orNoPost(await shares.findAudience(db, ownerId, postId)).shares,
 
     async put(tx, ownerId, postId, recipients) {
-      const [, reply] = await together([
+      const [, reply] = await allEnded([
         users.lock(tx, [ownerId]),
         grant(tx, ownerId, postId, recipients),
       ]);
@@ -68,7 +68,7 @@ export default function createShares({ db, services }) {
 
     /** Creates a post that has no files, or finds it there already, and shares it. */
     async putWithPost(tx, ownerId, post, recipients) {
-      const [{ createdAt }, reply] = await together([
+      const [{ createdAt }, reply] = await allEnded([
         services.posts.create(tx, ownerId, post),
         grant(tx, ownerId, post.id, recipients),
       ]);

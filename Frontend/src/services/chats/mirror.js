@@ -1,7 +1,7 @@
 import pLimit from 'p-limit';
+import { allEnded } from '@alcove/common/allEnded.js';
 import { LIMITS } from '@alcove/common/limits.js';
 import { EVENTS } from '@alcove/common/names.js';
-import { allEnded } from '../allEnded.js';
 import { IN_LIST } from '../database/sql.js';
 import { ignoreMissing } from '../errors.js';
 import { UNREAD } from './reading.js';

@@ -1,6 +1,6 @@
 import pLimit from 'p-limit';
+import { allEnded } from '@alcove/common/allEnded.js';
 import { LIMITS } from '@alcove/common/limits.js';
-import { allEnded } from '../allEnded.js';
 import { IN_LIST } from '../database/sql.js';
 import { paced } from '../pacing.js';
 import { detachFromServer } from './rows.js';
